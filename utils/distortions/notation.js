@@ -1,0 +1,73 @@
+import { WORD_CLASSES } from "./wordClasses/index.js";
+
+const SYMBOL = /\.\.\.|<[a-zA-Z]+>|\*?[a-z0-9]+|\S/g;
+const CLOSERS = { "(": ")", "[": "]" };
+const SINGLE_STEPS = {
+  "...": { kind: "gap", most: 12 },
+  "~": { kind: "gap", most: 3 },
+  _: { kind: "ending", ending: "" },
+  "^": { kind: "clauseStart" },
+  $: { kind: "clauseEnd" },
+};
+
+const parsedClasses = new Map();
+
+// Options are filed under their first word, so a list of 200 costs one look-up.
+function choiceOf(options) {
+  const byFirstWord = new Map();
+  const others = [];
+  for (const option of options) {
+    if (option[0]?.kind === "word") {
+      const { word } = option[0];
+      byFirstWord.set(word, [...(byFirstWord.get(word) ?? []), option]);
+    } else {
+      others.push(option);
+    }
+  }
+  return { kind: "choice", byFirstWord, others };
+}
+
+function parseClass(name) {
+  if (!parsedClasses.has(name)) {
+    if (!WORD_CLASSES[name]) throw new Error(`Unknown word class <${name}>`);
+    parsedClasses.set(name, parsePattern(`(${WORD_CLASSES[name]})`)[0]);
+  }
+  return parsedClasses.get(name);
+}
+
+function parseGroup(symbols, closer) {
+  const options = [parseSequence(symbols)];
+  let symbol;
+  while ((symbol = symbols.pop()) === "|") options.push(parseSequence(symbols));
+  if (symbol !== closer) throw new Error(`A pattern lacks "${closer}"`);
+  return choiceOf(closer === "]" ? [...options, []] : options);
+}
+
+function parseStep(symbols) {
+  const symbol = symbols.pop() ?? "";
+  if (/^[a-z0-9]/.test(symbol)) return { kind: "word", word: symbol };
+  if (SINGLE_STEPS[symbol]) return SINGLE_STEPS[symbol];
+  if (CLOSERS[symbol]) return parseGroup(symbols, CLOSERS[symbol]);
+  if (symbol === "!") return { kind: "not", steps: [parseStep(symbols)] };
+  if (/^<./.test(symbol)) return parseClass(symbol.slice(1, -1));
+  if (/^\*./.test(symbol)) return { kind: "ending", ending: symbol.slice(1) };
+  throw new Error(`A pattern has a stray "${symbol}"`);
+}
+
+function parseSequence(symbols) {
+  const steps = [];
+  while (symbols.length > 0 && !"|)]".includes(symbols[symbols.length - 1])) {
+    steps.push(parseStep(symbols));
+  }
+  return steps;
+}
+
+/** Turns a pattern into steps for the matcher. docs/thought-checks.md has the notation. */
+export function parsePattern(pattern) {
+  const symbols = pattern.match(SYMBOL).reverse();
+  const steps = parseSequence(symbols);
+  if (symbols.length > 0) {
+    throw new Error(`A pattern has a stray "${symbols.pop()}"`);
+  }
+  return steps;
+}

@@ -1,0 +1,3 @@
+export const WORD_CLASSES = {
+  label: "loser | failure | idiot",
+};

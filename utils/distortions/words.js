@@ -1,0 +1,57 @@
+import { SPELLINGS } from "./spellings.js";
+
+const WORD_OR_BREAK =
+  /[a-z0-9\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f]+(?:['\u2018\u2019\u02bc\u2032`\u00b4][a-z]+)*|[.!?\n\r\u2026]+|[,;:()\u2013\u2014]| - /gi;
+const SENTENCE_BREAK = /^[.!?\n\r\u2026]/;
+const ELLIPSIS = /^(?:\.{2,}|\u2026+)$/;
+const CLAUSE_BREAK = /^[,;:()\u2013\u2014 ]/;
+const APOSTROPHES = /['\u2018\u2019\u02bc\u2032`\u00b4]/g;
+
+// Without its apostrophe, "I'll" is an ordinary word that these words lead up to.
+const BEFORE_ILL = new Set(
+  "am is are was were be been being feel feels feeling felt get gets getting got fell fall so very really too mentally seriously terminally an the my".split(
+    " ",
+  ),
+);
+
+function spellOut(typed, previousWord) {
+  const lowered = typed.toLowerCase();
+  const bare = lowered.replace(APOSTROPHES, "");
+  const hasApostrophe = bare !== lowered;
+  if (bare === "ill" && !hasApostrophe && BEFORE_ILL.has(previousWord)) {
+    return [bare];
+  }
+  const spelling = SPELLINGS.get(lowered.replace(APOSTROPHES, "'")) ?? SPELLINGS.get(bare);
+  return spelling ?? [bare];
+}
+
+/**
+ * Splits text into sentences of lower-case words with contractions spelt out.
+ * Each word keeps the offsets of what was typed, so "I'm" gives two words with one span.
+ */
+export function splitIntoSentences(text) {
+  const sentences = [];
+  let words = [];
+  let opensClause = true;
+  WORD_OR_BREAK.lastIndex = 0;
+  for (let hit; (hit = WORD_OR_BREAK.exec(text));) {
+    const typed = hit[0];
+    // People trail off with "..." in the middle of one thought.
+    if (CLAUSE_BREAK.test(typed) || ELLIPSIS.test(typed)) {
+      opensClause = true;
+    } else if (SENTENCE_BREAK.test(typed)) {
+      if (words.length > 0) sentences.push(words);
+      words = [];
+      opensClause = true;
+    } else {
+      const start = hit.index;
+      const end = start + typed.length;
+      for (const word of spellOut(typed, words[words.length - 1]?.word)) {
+        words.push({ word, start, end, opensClause });
+        opensClause = false;
+      }
+    }
+  }
+  if (words.length > 0) sentences.push(words);
+  return sentences;
+}

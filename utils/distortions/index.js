@@ -1,25 +1,51 @@
 import { DISTORTION_CODES } from "../../constants/distortions.js";
+import { readContext } from "./context.js";
 import { createSearch } from "./matcher.js";
-import { PATTERNS } from "./patterns/index.js";
-import { splitIntoSentences } from "./words.js";
+import { listRules } from "./rules.js";
+import { splitIntoWords } from "./words.js";
 
+// Built on first use, to keep the work out of the app's start-up.
 let search;
 
-/** Where each pattern shows in `text`, as `{ code, start, end }` in UTF-16 offsets. */
+function mergeOverlaps(matches) {
+  const merged = [];
+  const latestByCode = new Map();
+  for (const match of matches) {
+    const latest = latestByCode.get(match.code);
+    if (latest && match.start < latest.end) {
+      latest.end = Math.max(latest.end, match.end);
+    } else {
+      merged.push(match);
+      latestByCode.set(match.code, match);
+    }
+  }
+  return merged;
+}
+
+/**
+ * The words that raise each flag, as `{ code, start, end }` with UTF-16 offsets into
+ * `text`, in order of `start`. Spans of one code never overlap; those of two codes can.
+ */
 export function findDistortionMatches(text) {
-  search ??= createSearch(
-    DISTORTION_CODES.flatMap((code) => PATTERNS[code].map((pattern) => ({ code, pattern }))),
+  search ??= createSearch(listRules());
+  const words = splitIntoWords(text ?? "");
+  const hits = search(words);
+  const counts = readContext(
+    words,
+    hits.filter(({ rule }) => rule.cue),
   );
-  return splitIntoSentences(text ?? "").flatMap((words) =>
-    search(words).map(({ rule, from, to }) => ({
-      code: rule.code,
-      start: words[from].start,
-      end: words[to - 1].end,
-    })),
+  return mergeOverlaps(
+    hits
+      .filter((hit) => hit.rule.code && counts(hit))
+      .map(({ rule, from, to }) => ({
+        code: rule.code,
+        start: words[from].start,
+        end: words[to - 1].end,
+      })),
   );
 }
 
-/** The codes of the patterns that `text` might show, each once. */
+/** The codes of the patterns that `text` might show, each once, in the app's order. */
 export function detectDistortions(text) {
   const found = new Set(findDistortionMatches(text).map(({ code }) => code));
   return DISTORTION_CODES.filter((code) => found.has(code));

@@ -1,6 +1,7 @@
 import { parsePattern } from "./notation.js";
 
 const NO_MATCH = -1;
+const NEGATORS = new Set(["not", "never", "no"]);
 const CLAUSE_JOINERS = new Set("and but so because since if when or then now that".split(" "));
 
 function isClauseEdge(words, at, neighbour) {
@@ -31,6 +32,7 @@ function matchGap(gap, rest, words, at) {
   for (let next = at; next <= furthest; next += 1) {
     const end = matchSteps(rest.steps, rest.from, rest.after, words, next);
     if (end !== NO_MATCH) return end;
+    if (gap.stopsAtNegator && NEGATORS.has(words[next]?.word)) break;
   }
   return NO_MATCH;
 }
@@ -85,9 +87,15 @@ function firstWordsOf(steps) {
   ];
 }
 
+function groupBySentence(words) {
+  const sentences = [];
+  for (const word of words) (sentences[word.sentence] ??= []).push(word);
+  return sentences;
+}
+
 /**
- * Builds a search for `rules`, each an object with a `pattern`. The search takes one
- * sentence's words and returns `{ rule, from, to }` word positions, in order of `from`.
+ * Builds a search for `rules`, each an object with a `pattern`. The search takes words
+ * and returns `{ rule, from, to }` word positions, in order of `from`.
  */
 export function createSearch(rules) {
   const byFirstWord = new Map();
@@ -101,12 +109,16 @@ export function createSearch(rules) {
 
   return (words) => {
     const hits = [];
-    words.forEach(({ word }, from) => {
-      byFirstWord.get(word)?.forEach(({ rule, steps }) => {
-        const to = matchSteps(steps, 0, null, words, from);
-        if (to !== NO_MATCH) hits.push({ rule, from, to });
+    let offset = 0;
+    for (const sentence of groupBySentence(words)) {
+      sentence.forEach(({ word }, at) => {
+        byFirstWord.get(word)?.forEach(({ rule, steps }) => {
+          const end = matchSteps(steps, 0, null, sentence, at);
+          if (end !== NO_MATCH) hits.push({ rule, from: offset + at, to: offset + end });
+        });
       });
-    });
+      offset += sentence.length;
+    }
     return hits;
   };
 }

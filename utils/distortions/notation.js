@@ -3,8 +3,8 @@ import { WORD_CLASSES } from "./wordClasses/index.js";
 const SYMBOL = /\.\.\.|<[a-zA-Z]+>|\*?[a-z0-9]+|\S/g;
 const CLOSERS = { "(": ")", "[": "]" };
 const SINGLE_STEPS = {
-  "...": { kind: "gap", most: 12 },
-  "~": { kind: "gap", most: 3 },
+  "...": { kind: "gap", most: 10, stopsAtNegator: false },
+  "~": { kind: "gap", most: 3, stopsAtNegator: true },
   _: { kind: "ending", ending: "" },
   "^": { kind: "clauseStart" },
   $: { kind: "clauseEnd" },
@@ -30,7 +30,7 @@ function choiceOf(options) {
 function parseClass(name) {
   if (!parsedClasses.has(name)) {
     if (!WORD_CLASSES[name]) throw new Error(`Unknown word class <${name}>`);
-    parsedClasses.set(name, parsePattern(`(${WORD_CLASSES[name]})`)[0]);
+    parsedClasses.set(name, parsePattern(WORD_CLASSES[name])[0]);
   }
   return parsedClasses.get(name);
 }
@@ -64,7 +64,7 @@ function parseSequence(symbols) {
 
 /** Turns a pattern into steps for the matcher. docs/thought-checks.md has the notation. */
 export function parsePattern(pattern) {
-  const symbols = pattern.match(SYMBOL).reverse();
+  const symbols = `(${pattern})`.match(SYMBOL).reverse();
   const steps = parseSequence(symbols);
   if (symbols.length > 0) {
     throw new Error(`A pattern has a stray "${symbols.pop()}"`);

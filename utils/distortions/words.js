@@ -26,32 +26,32 @@ function spellOut(typed, previousWord) {
 }
 
 /**
- * Splits text into sentences of lower-case words with contractions spelt out.
- * Each word keeps the offsets of what was typed, so "I'm" gives two words with one span.
+ * Splits text into lower-case words with contractions spelt out. Each word has the
+ * number of its sentence and the offsets of what was typed, so "I'm" gives two words
+ * with one span.
  */
-export function splitIntoSentences(text) {
-  const sentences = [];
-  let words = [];
+export function splitIntoWords(text) {
+  const words = [];
+  let sentence = 0;
   let opensClause = true;
   WORD_OR_BREAK.lastIndex = 0;
   for (let hit; (hit = WORD_OR_BREAK.exec(text));) {
     const typed = hit[0];
+    const previous = words[words.length - 1];
     // People trail off with "..." in the middle of one thought.
     if (CLAUSE_BREAK.test(typed) || ELLIPSIS.test(typed)) {
       opensClause = true;
     } else if (SENTENCE_BREAK.test(typed)) {
-      if (words.length > 0) sentences.push(words);
-      words = [];
+      if (previous) sentence = previous.sentence + 1;
       opensClause = true;
     } else {
       const start = hit.index;
       const end = start + typed.length;
-      for (const word of spellOut(typed, words[words.length - 1]?.word)) {
-        words.push({ word, start, end, opensClause });
+      for (const word of spellOut(typed, previous?.word)) {
+        words.push({ word, start, end, sentence, opensClause });
         opensClause = false;
       }
     }
   }
-  if (words.length > 0) sentences.push(words);
-  return sentences;
+  return words;
 }

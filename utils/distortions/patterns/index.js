@@ -1,11 +1,27 @@
+import { ALL_OR_NOTHING } from "./allOrNothing.js";
+import { CONCLUSIONS } from "./conclusions.js";
+import { EMOTIONAL_REASONING } from "./emotionalReasoning.js";
+import { LABELLING } from "./labelling.js";
+import { MAXIMISING } from "./maximising.js";
+import { NEGATIVE_FILTERING } from "./negativeFiltering.js";
+import { OVERGENERALISING } from "./overgeneralising.js";
+import { PERSONALISING } from "./personalising.js";
+import { SHOULD_RULES } from "./shouldRules.js";
+
+/**
+ * Each code has up to three lists, from the hardest to silence to the easiest:
+ * `phrases` count unless their own sentence negates or balances them,
+ * `shapes` also give way to balance in the next sentence,
+ * `hints` also give way to any hopeful wording nearby.
+ */
 export const PATTERNS = {
-  PERS: ["my fault", "because of me"],
-  OVERGEN: ["every time", "everyone", "nothing ever"],
-  LABEL: ["i am [such] (a | an) <label>"],
-  SHOULD: ["should", "must", "ought to"],
-  CONCL: ["they think", "it will definitely"],
-  EMOT: ["i feel ... so it must"],
-  MAX: ["disaster", "the worst", "ruined"],
-  ALLNOT: ["always", "never", "completely", "total failure"],
-  NEGFILT: ["only ... bad", "but still"],
+  PERS: PERSONALISING,
+  OVERGEN: OVERGENERALISING,
+  LABEL: LABELLING,
+  SHOULD: SHOULD_RULES,
+  CONCL: CONCLUSIONS,
+  EMOT: EMOTIONAL_REASONING,
+  MAX: MAXIMISING,
+  ALLNOT: ALL_OR_NOTHING,
+  NEGFILT: NEGATIVE_FILTERING,
 };

@@ -1,0 +1,72 @@
+// In words. A bound keeps the time linear, and stops one kind remark from
+// silencing a whole unpunctuated paragraph.
+const REACH = 30;
+
+function staysInClause(words, from, to) {
+  for (let at = from; at <= to; at += 1) {
+    if (words[at].opensClause || words[at].word === "but") return false;
+  }
+  return true;
+}
+
+/** Answers questions about the cues around a match. `cueHits` are in order of position. */
+export function readContext(words, cueHits) {
+  const hitsByCue = new Map();
+  for (const hit of cueHits) {
+    if (!hitsByCue.has(hit.rule.cue)) hitsByCue.set(hit.rule.cue, []);
+    hitsByCue.get(hit.rule.cue).push(hit);
+  }
+  const firstInReach = new Map();
+
+  // Matches are asked about in order, so cues that fell out of reach are never read again.
+  function hasCue(cue, match, applies) {
+    const hits = hitsByCue.get(cue);
+    if (!hits) return false;
+    let index = firstInReach.get(cue) ?? 0;
+    while (index < hits.length && hits[index].to < match.from - REACH) index += 1;
+    firstInReach.set(cue, index);
+    for (; index < hits.length && hits[index].from < match.to + REACH; index += 1) {
+      const hit = hits[index];
+      if (applies(hit, words[hit.from].sentence - words[match.from].sentence)) return true;
+    }
+    return false;
+  }
+
+  function isNegated(match) {
+    const leadsUpTo = (hit) =>
+      hit.from < match.from && staysInClause(words, hit.from + 1, match.from);
+    return (
+      hasCue("negation", match, (hit) => match.from <= hit.to && leadsUpTo(hit)) ||
+      hasCue("idiom", match, (hit) => hit.from <= match.from && match.from < hit.to) ||
+      hasCue("denial", match, (hit) => hit.to <= match.from && leadsUpTo(hit))
+    );
+  }
+
+  function isBalanced(match, sentencesAhead) {
+    return hasCue(
+      "balance",
+      match,
+      (hit, distance) => hit.from >= match.from && distance <= sentencesAhead,
+    );
+  }
+
+  function isHopeful(match) {
+    return hasCue(
+      "hope",
+      match,
+      (hit, distance) => Math.abs(distance) <= 1 && (hit.to <= match.from || hit.from >= match.to),
+    );
+  }
+
+  function follows(cue, match) {
+    return hasCue(cue, match, (hit, distance) => hit.to <= match.from && distance >= -1);
+  }
+
+  return function counts(match) {
+    const { strength, after } = match.rule;
+    if (after && !follows(after, match)) return false;
+    if (isNegated(match)) return false;
+    if (isBalanced(match, strength === "phrases" ? 0 : 1)) return false;
+    return strength !== "hints" || !isHopeful(match);
+  };
+}

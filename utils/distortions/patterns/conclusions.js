@@ -1,0 +1,37 @@
+export const CONCLUSIONS = {
+  phrases: ["they [all] think", "it will definitely"],
+  shapes: [
+    // Mind reading
+    "(must | probably | will | would | going to | secretly) [<surely>] <thinks> !(about | of | twice | it over | ~ <good>)",
+    "<others> [<surely>] <thinks> [that] (i | my | me | less | badly) !(~ <good>)",
+    "(thinks | think) [that] i am [<very>] [<a>] (<flawed> | <label>) !at",
+    "(must | probably | secretly | obviously | clearly | will | going to) [be] [<very> | all] <rejects>",
+    "(must | probably | obviously | clearly) [just] [do | does | did] not [<very> | even] <values>",
+    "(hate | hates | resents | despises | dislikes | judging | avoiding | laughing at) me",
+    "<nobody> ~ <values> (me | about me | to (be | talk | date | hang))",
+    "behind my back | out to get me",
+    // Fortune telling
+    "(will [<surely>] never | never going to | would [<surely>] never) !(forget | know | give up | let)",
+    "(not (think | believe) | doubt) ... (will | going to) ever",
+    "(<nobody> | nothing | no _) (will | is [ever] going to | would [ever])",
+    "<iBet> ... <will> ~ <misfortune>",
+    "<will> [<surely>] (end up | wind up)",
+    "(am | is | are) (doomed | bound to (fail | go wrong))",
+    "(there is) no (way | chance) ~ (will | can | going to)",
+    "it is only a matter of time",
+  ],
+  hints: [
+    "<will> ~ (<misfortune> | <calamity>)",
+    "(will | would) (probably | [most] likely) !(~ (<good> | <improve> | love | like | enjoy))",
+    "probably (will | going to | would) !(~ (<good> | <improve> | love | like | enjoy))",
+    "(i [just] bet | i just know | i can [just] tell | with my luck) !(... (<good> | love | enjoy))",
+    "<iBet> [that] (<others> | it is because) !(... (<good> | love | loves | enjoy | understand))",
+    "(<iBet> | <iFear> | i think) ... <will> (not | ... (<misfortune> | <calamity>))",
+    "(will not | not going to) (be able | ever | have enough | want | like | make it | work | last | get | pass)",
+    "<others> (probably | must) !(~ (busy | <good> | love | loves | like | likes | enjoy | just))",
+    "because (he | she | they) (<rejects> | <thinks> | (do | does) not <values>)",
+    "<others> (do | does) not [<very> | even] <values> (me | about me)",
+    "i (think | guess | feel like) <others> ~ (<rejects> | not <values>)",
+    "(will | going to) always be | <will> ... <forever>",
+  ],
+};

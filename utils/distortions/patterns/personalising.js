@@ -1,0 +1,35 @@
+export const PERSONALISING = {
+  phrases: ["my [own] fault", "because of me"],
+  shapes: [
+    // Taking the blame
+    "i ~ (blame | blamed | blaming) myself | myself to blame",
+    "i am [<very> | the one] (to blame | at fault)",
+    "i (am | was | must be) [<very>] the (reason | cause | problem)",
+    "i (am | feel) [<very> | <wholly>] responsible for",
+    "(it | this | that) is [all] (down to | on) me $",
+    "i (brought | bring) (this | it) on myself",
+    "i am being punished | i jinxed | i (am | must be) (a jinx | cursed | bad luck)",
+    "i ~ (let | letting) (<others> | him | her | them | us) down",
+    "i ~ (failed | burden) (<someone> | <everyone> | him | her | them)",
+    "i am [<very>] a burden",
+    "i ~ (ruined | ruin | spoiled | spoilt | wrecked) (everything | it for | (his | her | their | our | everyones))",
+    "i ~ (made | make | drove | drive | pushed | push) (<others> | him | her | them) (away | leave | cry | sad | angry | mad | upset | unhappy | miserable | sick | ill)",
+    // Finding the cause in oneself
+    "(it | this | that) (is | was | must be | has to be) [<very> | all] [all] because (i | of my)",
+    "because <selfLabel>",
+    "because i (am | was | have | did) not ... enough",
+    "because i (was [such] <a> (<bad> | <flawed>) | am not <a> [very] good)",
+    "i must have (done | said) something | something i (did | said) | what did i do (wrong | to)",
+    "if [only] i (had | was | were) ... (would | might) (not | still | never)",
+    "if i (was | were | had been) [a] (better | more)",
+    "i (should | could) have (stopped | prevented | saved | protected | noticed | been there)",
+    "<iAm> [<very>] <a> [<very>] (<bad> | <flawed>) [_] <carer>",
+    { pattern: "<selfLabel>", after: "othersTrouble" },
+  ],
+  hints: [
+    "(probably | must be | all | maybe) because (i | of my)",
+    "i [must have | have] caused",
+    { pattern: "because i (did | was | am | have | could) not", after: "othersTrouble" },
+    { pattern: "i must (have | not | be)", after: "othersTrouble" },
+  ],
+};

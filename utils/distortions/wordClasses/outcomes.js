@@ -1,0 +1,31 @@
+// Things that go wrong, from a slip to a calamity.
+export const OUTCOMES = {
+  calamity: `die | dies | died | dying | dead | death | kill | kills | killed | killing
+    | murder | murdered | drown | drowned | choke | suffocate | starve | overdose
+    | crash | crashes | crashed | crashing | accident | collapse | explode | blow up
+    | burn down | (on | catch | a | house) fire | destroy | destroyed | attack | attacked
+    | mauled | shot | shoot | stabbed | kidnapped | robbed | mugged | poisoned | trapped
+    | (hit | run over | eaten | bitten) by | injured | injure | injury | paralyzed | paralysed
+    | disabled | crippled | blind | deaf | cancer | stroke | tumor | tumour | disease
+    | infection | infected | coma | hospital | (get | become | fall | be) [<very>] (sick | ill | hurt)
+    | break (my | a | his | her) | pass out | go (crazy | insane | mad)
+    | homeless | on the (street | streets) | bankrupt | (go | be | become | up) broke | penniless
+    | out of business | evicted | fired | fire me | sacked | (kicked | thrown) out | expelled
+    | arrest | arrested | jail | prison | sued | divorce | disown | abandon | abandoned
+    | lose (everything | it all | all | (my | our | his | her | their | the) _) | fall apart`,
+  misfortune: `fail | fails | failing | flunk | lose | losing | mess | screw | fuck up | blow it
+    | ruin | ruined | suck | stink | flop | break | fall | forget | miss | regret | hurt
+    | wrong | badly | terribly | horribly | worse | worst | <bad> | disaster | nightmare
+    | disappoint | disappointed | disappointing | embarrass | embarrassed | humiliated
+    | reject | rejected | hate | laugh | judge | dump | cheat | leave me | make fun
+    | angry | mad | upset | alone | lonely | single | stuck | unhappy | fat | obese | sick
+    | cancel | cancelled | canceled | trouble | debt | panic | freeze | <flawed> | <label>
+    | relapse | cave | crack | give in | slip`,
+  blundered: `failed | lost | missed | forgot | messed up | screwed up | fucked up | blew
+    | burned | burnt | broke | dropped | fell | tripped | spilled | slipped | relapsed | caved
+    | gave in | struggled | tried | accidentally | mistake | rejected | turned down
+    | (was | were) late | (did | could | was) not`,
+  suffered: `died | passed away | sick | ill | hurt | injured | upset | sad | angry | mad
+    | unhappy | depressed | crying | cried | left | quit | divorced | failed | failing | lost
+    | closed | closing | cancelled | canceled | struggling | not`,
+};

@@ -2,9 +2,18 @@
 // silencing a whole unpunctuated paragraph.
 const REACH = 30;
 
-function staysInClause(words, from, to) {
-  for (let at = from; at <= to; at += 1) {
-    if (words[at].opensClause || words[at].word === "but") return false;
+const ENDS_CLAUSE = new Set(["but", "and", "so", "because"]);
+
+// Fast typing has no commas, so a second subject also ends the clause that a cue opens:
+// in "even though i try i always fail", only "i try" is conceded.
+function leadsUpTo(words, hit, match) {
+  if (hit.from >= match.from) return false;
+  for (let at = hit.from + 1; at <= match.from; at += 1) {
+    const { word, opensClause } = words[at];
+    if (opensClause) return false;
+    if (at < hit.to) continue;
+    const isNewSubject = word === "i" && at > hit.to && words[at - 1].word !== "that";
+    if (isNewSubject || ENDS_CLAUSE.has(word)) return false;
   }
   return true;
 }
@@ -33,20 +42,18 @@ export function readContext(words, cueHits) {
   }
 
   function isNegated(match) {
-    const leadsUpTo = (hit) =>
-      hit.from < match.from && staysInClause(words, hit.from + 1, match.from);
     return (
-      hasCue("negation", match, (hit) => match.from <= hit.to && leadsUpTo(hit)) ||
+      hasCue("negation", match, (hit) => match.from <= hit.to && leadsUpTo(words, hit, match)) ||
       hasCue("idiom", match, (hit) => hit.from <= match.from && match.from < hit.to) ||
-      hasCue("denial", match, (hit) => hit.to <= match.from && leadsUpTo(hit))
+      hasCue("denial", match, (hit) => hit.to <= match.from && leadsUpTo(words, hit, match))
     );
   }
 
   function isBalanced(match, sentencesAhead) {
-    return hasCue(
-      "balance",
-      match,
-      (hit, distance) => hit.from >= match.from && distance <= sentencesAhead,
+    return hasCue("balance", match, (hit, distance) =>
+      hit.from >= match.from
+        ? distance <= sentencesAhead
+        : hit.to <= match.from && leadsUpTo(words, hit, match),
     );
   }
 
@@ -58,13 +65,18 @@ export function readContext(words, cueHits) {
     );
   }
 
-  function follows(cue, match) {
-    return hasCue(cue, match, (hit, distance) => hit.to <= match.from && distance >= -1);
+  function follows(cue, match, sentencesBack) {
+    return hasCue(
+      cue,
+      match,
+      (hit, distance) => hit.to <= match.from && distance >= -sentencesBack,
+    );
   }
 
   return function counts(match) {
-    const { strength, after } = match.rule;
-    if (after && !follows(after, match)) return false;
+    const { strength, after, notAfter } = match.rule;
+    if (notAfter && follows(notAfter, match, 0)) return false;
+    if (after && !follows(after, match, 1)) return false;
     if (isNegated(match)) return false;
     if (isBalanced(match, strength === "phrases" ? 0 : 1)) return false;
     return strength !== "hints" || !isHopeful(match);

@@ -2,50 +2,63 @@
 export const CUES = {
   // Cancels a match that starts inside it or straight after it.
   negation: [
-    `(not | never | no longer | hardly | nor) !<pronoun> [going to] [be | been | have | like]
+    `(not | never | no longer | hardly | nor) !<pronoun> [going to | be able to] [be | been | have | like]
       [<very> | <wholly> | necessarily | exactly | almost] [<a> | the] [<utter>]`,
+    "nothing (is | was | has been) [<wholly>] | <nobody> (said | says) (it | this) (is | was)",
   ],
 
   // Cancels a match that starts inside it.
   idiom: [
     "(can | could) always",
+    "(maybe | perhaps) (i | we) should !have | should be [just] (fine | okay | alright)",
+    "must [just] (be | have been | have got | have gotten) [<very>] (busy | tired | swamped | preoccupied)",
     "there (is | will) always [be] (tomorrow | next | another | other | hope | room | time | more | a chance)",
     "(you | one) never (know | knows)",
-    "never (too late | mind | hurts | give up | giving up)",
-    "better late than never",
-    "<everyone> [else] (makes mistakes | is different | (has | have) (their | different | bad | off | a bad | an off) | slips | struggles)",
-    "(happens | happen) to <everyone>",
+    "never (too late | too old | mind | hurts | give up | giving up) | better late than never",
+    `<everyone> [else] (makes mistakes | is (different | unique | entitled | human) | slips
+      | goes through | ~ sometimes | (has | have) (their own | different | (bad | off) days | <a> (bad | off) day))`,
+    "(learn | learned | learnt | taught me | remember | remind me | make sure | be sure) [not] to (always | never)",
+    "(happens | happen) to <everyone> | not ... (for | to | please) <everyone>",
     "the worst (is | was) (over | behind)",
   ],
 
   // Cancels a match later in the same clause.
   denial: [
     "not [necessarily | automatically] (mean | make me | prove)",
-    "(do | did) not (think | believe | feel like | have to | need to)",
+    "(do | did) not (think | believe | feel like | have to | (care | mind) (if | what | that))",
     "not (true | the case | likely | as if | saying)",
     "no (reason | evidence | proof) (to (think | believe) | that)",
     "i doubt | unlikely",
     "used to (think | believe | feel | say)",
-    "even though | although | even if | just because | instead of | rather than",
+    "even though | although | ^ (while | though) | even if | instead of | rather than",
+    "(i am | i feel) [<very>] <thankful> | luckily | thankfully | fortunately | hopefully | i hope",
   ],
 
-  // Cancels a match earlier in the sentence, and most matches in the sentence before.
+  // Cancels any match earlier in its sentence.
   balance: [
-    `(but | though | however | yet | still) ~ (
-        (i | we) [still | also] (can | could) !(not | never | only | barely | hardly)
-      | i [also] (know | realize | realise | understand | accept | remember) !(<pronoun> ~ (not | never))
-      | i ~ (love | enjoy | like | hope | am happy | do not (mind | care | have to))
+    `(but | though | however | yet) ~ (
+        (i | we) [still | also] (can | could) !(not | never | only | barely | hardly | tell | feel | have)
+      | i [also] (know | realize | realise | understand | accept | remember) !(... (<misfortune> | never))
+      | i [<very>] (hope | am happy | do not (mind | have to) | (love | enjoy) !it | still have)
+      | i am sure !(... (not | never | <misfortune> | <rejects> | <thinks> | <calamity>))
+      | i will not let | there is [still | always] hope | worth it | most of the time
+      | <pronoun> [<very>] (taught | helps | helped) | i [still] (got | get) to
+      | (it | that) is (possible | unlikely | rare | normal | temporary | not (a big | the end | true))
       | maybe | perhaps | not (always | <everyone> | all | true | the end)
     )`,
-    "(i | we) (will | can | could | am going to | are going to | am | plan to | want to | just need to) ~ <improve>",
+    `(^ | i know | i am sure | maybe | perhaps | next time) (i | we)
+      (will | can | could | am going to | are going to | plan to | intend to | just need to) ~ <improve>`,
+    "next time [i | we] (will | can | am going to) !(... (not | <misfortune> | <calamity>))",
+    "(will | going to) ~~ (next time | from now on | instead) !(too | as well)",
+    "i will be able to | from time to time | once in a while | taught me | all that matters | and see if",
     "(but | and) (will | can) [<very>] <improve>",
-    "i am (learning | working on | trying | improving | getting better | doing my best | only human)",
+    "(but | and | so | now | instead) i am [<very>] (learning | working on | trying | improving | getting better | doing my best | only human)",
     "i [have] (learned | learnt) !nothing",
-    "(i am | i feel | am | be) [<very>] <thankful> !(but | ... (but | only))",
-    "(it | that | which | this | everything | things) (is | will be) [<very> | perfectly] (okay | fine | alright | all right | normal)",
-    "it will pass | at least | luckily | thankfully | fortunately | hopefully | on the bright side",
-    "(that | it | this) does not (mean | make me | define)",
-    "not the end of the world",
+    "(i am | i feel | and [am | feel]) [<very>] <thankful> !(... (but | only))",
+    "(it | that | which | this | everything | things) (is | will be) [<very> | perfectly] (okay | fine | alright | all right | normal) !(for | to have)",
+    "it will pass | at least <pronoun> | luckily | thankfully | fortunately | hopefully",
+    "on the (bright side | other hand) | not the end of the world",
+    "does not (mean | make me | define)",
     "<everyone> makes mistakes | happens to <everyone>",
   ],
 
@@ -54,17 +67,25 @@ export const CUES = {
     "<thankful> | hope | hoping | hopefully | luckily | thankfully | fortunately | at least",
     "(i | we) (can | could) !(not | never | only | barely | hardly | tell)",
     "okay | fine | alright | even though | although | even if | as long as | so that | instead",
-    "improve | improving | practice | practicing | learned | opportunity | appreciate | excited",
+    "improve | improving | practice | practicing | learned | opportunity | appreciate",
     "(get | getting | do | be | feel) better | (look | looking) forward | can not wait",
-    "next time !(i | we) | make sure | careful | see if | i get to | plenty",
+    "next time !(i | we) | make sure | careful | safe | see if | i get to | plenty | busy",
     "(will | going to | to) [<very>] <improve>",
-    "(maybe | perhaps) (i | we) | i need to | i plan | worth it | help | helps",
+    "(will | going to) ~ (<good> | enjoy | love | understand | better)",
+    "normal | unlikely | possible | positive",
+    "^ (i | we) (will | am going to) [just] (take | make | start | use | give | put | call | keep) !(... <misfortune>)",
+    "sometimes | (maybe | perhaps) (i | we) | i need to | i plan | worth it | helps",
+    "(but | however | so) ~ (love | enjoy | enjoyed | <good> | i know | i am sure | i understand | may | might | not (bad | a big | that bad))",
+    "still ~ (love | enjoy | enjoyed | have | <good>)",
+    "so [that] (i | we) (will | do) not",
   ],
 
-  // The rest are what a pattern can ask to come `after`.
+  // The rest are for a pattern's `after` and `notAfter`.
   praise: ["<good> | <success>"],
   liking: ["i [<very>] (love | like | enjoy) | a lot"],
   feeling: ["<iFeel>"],
   oneSetback: ["<blundered>"],
   othersTrouble: ["(<someone> | he | she | they) ... <suffered>"],
+  othersOpinion: ["(<others> | must | probably | will) ~ <thinks>"],
+  blame: ["<thatIsBecause>", "(<others> | must | probably | will) ~ <thinks>"],
 };

@@ -1,8 +1,11 @@
 import { parsePattern } from "./notation.js";
+import { createTree, growBranches } from "./tree.js";
 
-const NO_MATCH = -1;
-const NEGATORS = new Set(["not", "never", "no"]);
+// "I will not fail" and "I will avoid a crash" predict nothing bad.
+const REVERSERS = new Set("not never no avoid prevent without against recover".split(" "));
 const CLAUSE_JOINERS = new Set("and but so because since if when or then now that".split(" "));
+
+const lookaheadTrees = new Map();
 
 function isClauseEdge(words, at, neighbour) {
   return (
@@ -13,78 +16,51 @@ function isClauseEdge(words, at, neighbour) {
   );
 }
 
-function matchChoice(choice, rest, words, at) {
-  const filed = at < words.length && choice.byFirstWord.get(words[at].word);
-  const end = filed ? matchOptions(filed, rest, words, at) : NO_MATCH;
-  return end === NO_MATCH ? matchOptions(choice.others, rest, words, at) : end;
-}
-
-function matchOptions(options, rest, words, at) {
-  for (let index = 0; index < options.length; index += 1) {
-    const end = matchSteps(options[index], 0, rest, words, at);
-    if (end !== NO_MATCH) return end;
+function isNext(lookahead, words, at) {
+  if (!lookaheadTrees.has(lookahead)) {
+    lookaheadTrees.set(lookahead, createTree([{ rule: lookahead, steps: lookahead.steps }]));
   }
-  return NO_MATCH;
+  const ends = [];
+  walk(lookaheadTrees.get(lookahead), words, at, ends);
+  return ends.length > 0;
 }
 
-function matchGap(gap, rest, words, at) {
+function walkGap(gap, branch, words, at, ends) {
   const furthest = Math.min(at + gap.most, words.length);
   for (let next = at; next <= furthest; next += 1) {
-    const end = matchSteps(rest.steps, rest.from, rest.after, words, next);
-    if (end !== NO_MATCH) return end;
-    if (gap.stopsAtNegator && NEGATORS.has(words[next]?.word)) break;
+    walk(branch, words, next, ends);
+    if (gap.stopsAtReverser && REVERSERS.has(words[next]?.word)) return;
   }
-  return NO_MATCH;
 }
 
-// `after` holds the steps that follow the enclosing group. Nothing in the notation
-// repeats without bound, so the work at one word does not grow with the text.
-function matchSteps(steps, from, after, words, start) {
-  let at = start;
-  for (let index = from; index < steps.length; index += 1) {
-    const step = steps[index];
-    switch (step.kind) {
-      case "word":
-        if (words[at]?.word !== step.word) return NO_MATCH;
-        at += 1;
-        break;
-      case "choice":
-        return matchChoice(step, { steps, from: index + 1, after }, words, at);
-      case "gap":
-        return matchGap(step, { steps, from: index + 1, after }, words, at);
-      case "ending":
-        if (!words[at]?.word.endsWith(step.ending)) return NO_MATCH;
-        at += 1;
-        break;
-      case "not":
-        if (matchSteps(step.steps, 0, null, words, at) !== NO_MATCH) {
-          return NO_MATCH;
-        }
-        break;
-      case "clauseStart":
-        if (!isClauseEdge(words, at, at - 1)) return NO_MATCH;
-        break;
-      case "clauseEnd":
-        if (!isClauseEdge(words, at, at)) return NO_MATCH;
-        break;
-    }
+function takeStep(step, branch, words, at, ends) {
+  switch (step.kind) {
+    case "gap":
+      return walkGap(step, branch, words, at, ends);
+    case "ending":
+      return words[at]?.word.endsWith(step.ending) && walk(branch, words, at + 1, ends);
+    case "not":
+      return !isNext(step, words, at) && walk(branch, words, at, ends);
+    case "clauseStart":
+      return isClauseEdge(words, at, at - 1) && walk(branch, words, at, ends);
+    case "clauseEnd":
+      return isClauseEdge(words, at, at) && walk(branch, words, at, ends);
   }
-  return after ? matchSteps(after.steps, after.from, after.after, words, at) : at;
 }
 
-function firstWordsOf(steps) {
-  const [step, ...rest] = steps;
-  if (step?.kind === "word") return [step.word];
-  if (step?.kind === "not" || step?.kind === "clauseStart") {
-    return firstWordsOf(rest);
+// Nothing in the notation repeats without bound, so the work from one word does not grow
+// with the text. Of a rule's ends, optional words come first and long gaps last.
+function walk(node, words, at, ends) {
+  const { byWord, others, finished } = node.branches ?? growBranches(node);
+  const next = at < words.length && byWord.get(words[at].word);
+  if (next) walk(next, words, at + 1, ends);
+  for (let index = 0; index < others.length; index += 1) {
+    const { step, branch } = others[index];
+    takeStep(step, branch, words, at, ends);
   }
-  if (step?.kind !== "choice") {
-    throw new Error("A pattern must start with a word, a group or a class");
+  for (let index = 0; index < finished.length; index += 1) {
+    ends.push({ rule: finished[index], at });
   }
-  return [
-    ...step.byFirstWord.keys(),
-    ...step.others.flatMap((option) => firstWordsOf([...option, ...rest])),
-  ];
 }
 
 function groupBySentence(words) {
@@ -98,25 +74,23 @@ function groupBySentence(words) {
  * and returns `{ rule, from, to }` word positions, in order of `from`.
  */
 export function createSearch(rules) {
-  const byFirstWord = new Map();
-  for (const rule of rules) {
-    const entry = { rule, steps: parsePattern(rule.pattern) };
-    for (const word of new Set(firstWordsOf(entry.steps))) {
-      if (!byFirstWord.has(word)) byFirstWord.set(word, []);
-      byFirstWord.get(word).push(entry);
-    }
-  }
+  const root = createTree(rules.map((rule) => ({ rule, steps: parsePattern(rule.pattern) })));
 
   return (words) => {
     const hits = [];
+    const latestStart = new Map();
     let offset = 0;
     for (const sentence of groupBySentence(words)) {
-      sentence.forEach(({ word }, at) => {
-        byFirstWord.get(word)?.forEach(({ rule, steps }) => {
-          const end = matchSteps(steps, 0, null, sentence, at);
-          if (end !== NO_MATCH) hits.push({ rule, from: offset + at, to: offset + end });
-        });
-      });
+      for (let start = 0; start < sentence.length; start += 1) {
+        const from = offset + start;
+        const ends = [];
+        walk(root, sentence, start, ends);
+        for (const { rule, at } of ends) {
+          if (latestStart.get(rule) === from) continue;
+          latestStart.set(rule, from);
+          hits.push({ rule, from, to: offset + at });
+        }
+      }
       offset += sentence.length;
     }
     return hits;

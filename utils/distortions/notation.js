@@ -1,31 +1,17 @@
 import { WORD_CLASSES } from "./wordClasses/index.js";
 
-const SYMBOL = /\.\.\.|<[a-zA-Z]+>|\*?[a-z0-9]+|\S/g;
+const SYMBOL = /\.\.\.|~~|<[a-zA-Z]+>|\*?[a-z0-9]+|\S/g;
 const CLOSERS = { "(": ")", "[": "]" };
 const SINGLE_STEPS = {
-  "...": { kind: "gap", most: 10, stopsAtNegator: false },
-  "~": { kind: "gap", most: 3, stopsAtNegator: true },
+  "...": { kind: "gap", most: 10, stopsAtReverser: false },
+  "~": { kind: "gap", most: 3, stopsAtReverser: true },
+  "~~": { kind: "gap", most: 10, stopsAtReverser: true },
   _: { kind: "ending", ending: "" },
   "^": { kind: "clauseStart" },
   $: { kind: "clauseEnd" },
 };
 
 const parsedClasses = new Map();
-
-// Options are filed under their first word, so a list of 200 costs one look-up.
-function choiceOf(options) {
-  const byFirstWord = new Map();
-  const others = [];
-  for (const option of options) {
-    if (option[0]?.kind === "word") {
-      const { word } = option[0];
-      byFirstWord.set(word, [...(byFirstWord.get(word) ?? []), option]);
-    } else {
-      others.push(option);
-    }
-  }
-  return { kind: "choice", byFirstWord, others };
-}
 
 function parseClass(name) {
   if (!parsedClasses.has(name)) {
@@ -40,7 +26,8 @@ function parseGroup(symbols, closer) {
   let symbol;
   while ((symbol = symbols.pop()) === "|") options.push(parseSequence(symbols));
   if (symbol !== closer) throw new Error(`A pattern lacks "${closer}"`);
-  return choiceOf(closer === "]" ? [...options, []] : options);
+  if (closer === "]") options.push([]);
+  return { kind: "choice", options };
 }
 
 function parseStep(symbols) {

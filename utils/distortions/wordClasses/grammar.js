@@ -3,7 +3,6 @@ export const GRAMMAR = {
   a: "a | an",
   is: "is | are | was | were",
   pronoun: "i | we | you | he | she | it | they",
-  determiner: "the | my | this | that | our | his | her | their | these | those",
   everyone: "everyone | everybody | every one",
   nobody: "nobody | no one | none of (them | my _)",
   anyone: "anyone | anybody | any one",
@@ -43,9 +42,13 @@ export const GRAMMAR = {
     | i am [pretty | so | quite | almost] (sure | certain | convinced | positive)
     | no doubt | i guarantee | with my luck | knowing (me | my luck)`,
   iFear: `i [am] (worry | worried | afraid | scared | terrified | fear) | what if`,
+  thatIsBecause:
+    "(it | this | that) (is | was | must [be] | has to be) [<very> | all] [all] because",
   someday: "one day | someday | some day | one of these days | sooner or later | eventually",
   forever: `forever | for ever | for the rest of (my | his | her | their | our) (life | lives | days)
     | for life | my (whole | entire) life | (until | till) i die`,
   iFeel: `i [<very> | always] (feel | felt | am feeling | keep feeling) | ^ (feel | feeling)
-    | (it | this | that) [<very>] (feels | felt) | i (have | get | have got) (a | this) [_] feeling`,
+    | (it | this | that) [<very>] (feels | felt) | i (have | get | have got) (a | this) [_] feeling
+    | i (do not | never) feel | i am [<very>] (anxious | scared | afraid | nervous | worried | terrified
+    | guilty | ashamed | jealous | angry | overwhelmed | panicking)`,
 };

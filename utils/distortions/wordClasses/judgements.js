@@ -1,37 +1,45 @@
 // What people call themselves, other people and their experiences.
 export const JUDGEMENTS = {
   label: `loser | losers | failure | idiot | idiots | moron | morons | fool | fools | imbecile
-    | dummy | dumbass | airhead | klutz | joke | fraud | phony | phoney | fake | impostor
+    | dummy | dumbass | airhead | klutz | joke | fraud | phony | phoney | impostor
     | imposter | liar | hypocrite | coward | wimp | weakling | pushover | doormat | quitter
     | slob | pig | slacker | deadbeat | bum | freak | weirdo | creep | nerd | loner | bore
     | reject | nobody | mess | wreck | trainwreck | disgrace | disappointment
     | embarrassment | monster | jerk | jerks | asshole | assholes | arsehole | bitch
-    | bastard | junkie | druggie | drunk | degenerate | pervert | screwup | screw up
+    | bastard | junkie | druggie | burden | liars | outcast | misfit | psycho | brat | degenerate | pervert | screwup | screw up
     | fuckup | fuck up | lost cause | hopeless case | basket case | has been
     | waste of (space | air | oxygen | skin) | piece of (shit | crap | trash | garbage)`,
   // Verdicts on a whole person, which need no noun after them.
   flawed: `useless | worthless | hopeless | pathetic | stupid | dumb | idiotic | incompetent
-    | inept | inadequate | inferior | unintelligent | lazy | weak | spineless | selfish
+    | inept | inadequate | inferior | unintelligent | lazy | weak !(at | in | from) | spineless | selfish
     | greedy | irresponsible | careless | clumsy | forgetful | unreliable | undisciplined
     | ugly | hideous | unattractive | disgusting | gross | repulsive | boring | lame
     | weird | unlovable | unloveable | unlikeable | unlikable | unworthy | defective
     | broken | damaged | evil | toxic | ignorant | foolish | talentless | trash | garbage
-    | rubbish | scum | no good | good for nothing`,
+    | crazy !(about | for) | insane | fat | awkward | annoying | unwanted | unloved | irrelevant
+    | insignificant | incapable | nasty | rude | arrogant | heartless | cruel | illiterate | unfit | immature | inconsiderate | cowardly | rubbish | scum | no good | good for nothing`,
   bad: `bad | terrible | horrible | awful | lousy | poor | rotten | crap | crappy | shit
     | shitty | dreadful | horrid | atrocious | miserable | mediocre | failed`,
   worst: "worst | dumbest | stupidest | laziest | weakest | ugliest | most <flawed>",
   selfLabel: `<iAm> [<very>] [<very>] (
-      [<a> | the biggest] [<utter>] [<flawed> | <bad>] <label>
-    | <a> [<very> | <utter>] (<flawed> | <bad>) !(mood | day | time | way) _
-    | <flawed> !with
+      (<a> | the biggest | no better than <a>) [<utter>] [<flawed> | <bad>] [<flawed>] <label>
+    | <a> (drunk | fake) $
+    | <a> [<very> | <utter>] <flawed> _
+    | [socially | mentally | morally] <flawed> !with
+  )`,
+  badAtRole: `<iAm> [<very>] [<very>] (
+      <a> [<very>] <bad> !(mood | day | time | way) _
     | <bad> (at | with | $)
     | the [<utter>] <worst> [_]
+    | not <a> [very] good _
   )`,
+  selfCriticism: "<selfLabel> | <badAtRole>",
   virtue: "willpower | will power | self control | discipline | talent | backbone | personality",
 
   good: `good | great | nice | fun | beautiful | lovely | amazing | awesome | wonderful
     | excellent | fantastic | perfect | delicious | successful | interesting | happy
     | proud | glad | smart | talented | best | well | fine`,
+  admired: "(is | am | are) [<very>] [<a>] (<good> | cool | special | unique | brave | kind)",
   success: `won | passed | graduated | succeeded | achieved | finished | completed | managed
     | earned | promoted | promotion | raise | award | medal | prize | degree | hired
     | accepted | progress | record | top | first place | praised | praise | compliment
@@ -45,7 +53,7 @@ export const JUDGEMENTS = {
     | suspect | suspects | (see | sees | view | views) me as`,
   rejects: `hate | hates | hated | hating | dislike | dislikes | despise | despises | resent
     | resents | judge | judges | judged | judging | blame | blames | pity | pities
-    | avoiding | ignoring | mocking | cheating | lying | (laugh | laughs | laughing) at
+    | staring at | avoiding | ignoring | mocking | cheating | lying | (laugh | laughs | laughing) at
     | (look | looks | looking) down | (make | makes | making) fun | (talk | talking) about me
     | (mad | angry | upset | annoyed | furious | bored | fed up) (at | with)
     | (sick | tired | ashamed | jealous) of | (disappointed | embarrassed | disgusted)`,

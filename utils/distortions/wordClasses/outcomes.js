@@ -1,20 +1,21 @@
 // Things that go wrong, from a slip to a calamity.
 export const OUTCOMES = {
-  calamity: `die | dies | died | dying | dead | death | kill | kills | killed | killing
+  calamity: `die | dies | died | dying | dead | death | kill !(~ time) | kills | killed | killing
     | murder | murdered | drown | drowned | choke | suffocate | starve | overdose
     | crash | crashes | crashed | crashing | accident | collapse | explode | blow up
     | burn down | (on | catch | a | house) fire | destroy | destroyed | attack | attacked
     | mauled | shot | shoot | stabbed | kidnapped | robbed | mugged | poisoned | trapped
     | (hit | run over | eaten | bitten) by | injured | injure | injury | paralyzed | paralysed
     | disabled | crippled | blind | deaf | cancer | stroke | tumor | tumour | disease
-    | infection | infected | coma | hospital | (get | become | fall | be) [<very>] (sick | ill | hurt)
+    | diabetes | virus | illness | miscarriage | emergency | assaulted | drowning | choking
+    | locked (up | away) | breakdown | the death of | tragedy | poisoning | infection | infected | coma | in [the] hospital | (get | become | fall | be) [<very>] (sick | ill | hurt)
     | break (my | a | his | her) | pass out | go (crazy | insane | mad)
     | homeless | on the (street | streets) | bankrupt | (go | be | become | up) broke | penniless
-    | out of business | evicted | fired | fire me | sacked | (kicked | thrown) out | expelled
+    | out of business | evicted | fired | fire (me | him | her) | laid off | sacked | (kicked | thrown) out | expelled
     | arrest | arrested | jail | prison | sued | divorce | disown | abandon | abandoned
     | lose (everything | it all | all | (my | our | his | her | their | the) _) | fall apart`,
-  misfortune: `fail | fails | failing | flunk | lose | losing | mess | screw | fuck up | blow it
-    | ruin | ruined | suck | stink | flop | break | fall | forget | miss | regret | hurt
+  misfortune: `fail | fails | failing | flunk | (lose | losing) !(~ weight) | mess | screw | fuck up | blow it
+    | ruin | ruined | suck | stink | flop | break (up | down) | fall !asleep | forget | say no | regret | hurt
     | wrong | badly | terribly | horribly | worse | worst | <bad> | disaster | nightmare
     | disappoint | disappointed | disappointing | embarrass | embarrassed | humiliated
     | reject | rejected | hate | laugh | judge | dump | cheat | leave me | make fun

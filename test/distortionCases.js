@@ -150,6 +150,22 @@ export const FLAGGED = {
 
 /** Plain, negated or balanced sentences, which must raise nothing. */
 export const QUIET = [
+  "It wasn't a total failure",
+  "It was not because of me",
+  "It's not entirely my fault",
+  "I'm not completely useless",
+  "I am not an idiot",
+  "It won't be a disaster",
+  "I haven't ruined anything",
+  "It doesn't happen every time",
+  "That isn't always true",
+  "I'm not really a loser",
+  "I don't feel I'm a failure",
+  "I messed up, but I'm not a failure",
+  "It feels like the worst, but it will pass",
+  "I sometimes give in, not always",
+  "I don't know that they think that",
+  "It's nobody's fault, and certainly not my fault",
   "I had an urge after lunch and went for a walk",
   "I feel tired so I am going to bed",
   "I feel sad so I called my sister",
@@ -188,6 +204,16 @@ export const QUIET = [
 
 /** Sentences that only look negated or balanced, with the code that must survive. */
 export const STILL_FLAGGED = [
+  ["I should be over this by now, but I can still feel the pull", "SHOULD"],
+  ["i should stop but i cant", "SHOULD"],
+  ["I always do this, I will make a fool of myself", "ALLNOT"],
+  ["I will never be okay", "ALLNOT"],
+  ["I always think it will be fine and it never is", "ALLNOT"],
+  ["every time i say i will change i fail", "OVERGEN"],
+  ["If I do not stop it will be a disaster", "MAX"],
+  ["I hope she is ok, it is my fault", "PERS"],
+  ["I'm a failure at least that's how it seems", "LABEL"],
+  ["I did fine but still I could have done better", "NEGFILT"],
   ["I should stop but I'm going to have another drink", "SHOULD"],
   ["I should be grateful", "SHOULD"],
   ["I should at least try", "SHOULD"],

@@ -2,7 +2,7 @@
 // silencing a whole unpunctuated paragraph.
 const REACH = 30;
 
-const ENDS_CLAUSE = new Set(["but", "and", "so", "because"]);
+const ENDS_CLAUSE = new Set(["but", "and", "so"]);
 
 // Fast typing has no commas, so a second subject also ends the clause that a cue opens:
 // in "even though i try i always fail", only "i try" is conceded.
@@ -13,7 +13,8 @@ function leadsUpTo(words, hit, match) {
     if (opensClause) return false;
     if (at < hit.to) continue;
     const isNewSubject = word === "i" && at > hit.to && words[at - 1].word !== "that";
-    if (isNewSubject || ENDS_CLAUSE.has(word)) return false;
+    const givesReason = word === "because" && at < match.from;
+    if (isNewSubject || givesReason || ENDS_CLAUSE.has(word)) return false;
   }
   return true;
 }

@@ -2,7 +2,8 @@
 export const CUES = {
   // Cancels a match that starts inside it or straight after it.
   negation: [
-    `(not | never | no longer | hardly | nor) !<pronoun> [going to | be able to] [be | been | have | like]
+    `(not | never | no longer | hardly | nor) !<pronoun> [going to | be able to]
+      [be | been | have | like | happen]
       [<very> | <wholly> | necessarily | exactly | almost] [<a> | the] [<utter>]`,
     "nothing (is | was | has been) [<wholly>] | <nobody> (said | says) (it | this) (is | was)",
   ],
@@ -11,13 +12,17 @@ export const CUES = {
   idiom: [
     "(can | could) always",
     "(maybe | perhaps) (i | we) should !have | should be [just] (fine | okay | alright)",
-    "must [just] (be | have been | have got | have gotten) [<very>] (busy | tired | swamped | preoccupied)",
-    "there (is | will) always [be] (tomorrow | next | another | other | hope | room | time | more | a chance)",
+    `must [just] (be | have been | have got | have gotten) [<very>]
+      (busy | tired | swamped | preoccupied)`,
+    `there (is | will) always [be] (tomorrow | next | another | other | hope | room | time | more
+      | a chance)`,
     "(you | one) never (know | knows)",
     "never (too late | too old | mind | hurts | give up | giving up) | better late than never",
     `<everyone> [else] (makes mistakes | is (different | unique | entitled | human) | slips
-      | goes through | ~ sometimes | (has | have) (their own | different | (bad | off) days | <a> (bad | off) day))`,
-    "(learn | learned | learnt | taught me | remember | remind me | make sure | be sure) [not] to (always | never)",
+      | goes through | ~ sometimes
+      | (has | have) (their own | different | (bad | off) days | <a> (bad | off) day))`,
+    `(learn | learned | learnt | taught me | remember | remind me | make sure | be sure) [not] to
+      (always | never)`,
     "(happens | happen) to <everyone> | not ... (for | to | please) <everyone>",
     "the worst (is | was) (over | behind)",
   ],
@@ -25,8 +30,9 @@ export const CUES = {
   // Cancels a match later in the same clause.
   denial: [
     "not [necessarily | automatically] (mean | make me | prove)",
-    "(do | did) not (think | believe | feel like | have to | (care | mind) (if | what | that))",
-    "not (true | the case | likely | as if | saying)",
+    `(do | did) not (think | believe | feel [like] | know that | have to
+      | (care | mind) (if | what | that))`,
+    "not (because | true | the case | likely | as if | saying)",
     "no (reason | evidence | proof) (to (think | believe) | that)",
     "i doubt | unlikely",
     "used to (think | believe | feel | say)",
@@ -34,12 +40,16 @@ export const CUES = {
     "(i am | i feel) [<very>] <thankful> | luckily | thankfully | fortunately | hopefully | i hope",
   ],
 
-  // Cancels any match earlier in its sentence.
+  // Cancels a match earlier in its sentence or later in its clause, and all but
+  // `phrases` in the sentence before.
   balance: [
     `(but | though | however | yet) ~ (
-        (i | we) [still | also] (can | could) !(not | never | only | barely | hardly | tell | feel | have)
-      | i [also] (know | realize | realise | understand | accept | remember) !(... (<misfortune> | never))
+        (i | we) [still | also] (can | could)
+          !([still] (not | never | only | barely | hardly | tell | feel | have))
+      | i [also] (know | realize | realise | understand | accept | remember)
+          !(... (<misfortune> | <calamity> | never))
       | i [<very>] (hope | am happy | do not (mind | have to) | (love | enjoy) !it | still have)
+      | that (happens | is life) | (i | we) (had | have) [a] (fun | great time | good time) $
       | i am sure !(... (not | never | <misfortune> | <rejects> | <thinks> | <calamity>))
       | i will not let | there is [still | always] hope | worth it | most of the time
       | <pronoun> [<very>] (taught | helps | helped) | i [still] (got | get) to
@@ -47,15 +57,27 @@ export const CUES = {
       | maybe | perhaps | not (always | <everyone> | all | true | the end)
     )`,
     `(^ | i know | i am sure | maybe | perhaps | next time) (i | we)
-      (will | can | could | am going to | are going to | plan to | intend to | just need to) ~ <improve>`,
+      (will | can | could | am going to | are going to | plan to | intend to | just need to)
+      ~ <improve>`,
     "next time [i | we] (will | can | am going to) !(... (not | <misfortune> | <calamity>))",
-    "(will | going to) ~~ (next time | from now on | instead) !(too | as well)",
-    "i will be able to | from time to time | once in a while | taught me | all that matters | and see if",
+    "(will | going to) !(~ <misfortune>) ~~ (next time | from now on) !(too | as well)",
+    `i will be able to | from time to time | once in a while | taught me | all that matters
+      | and see if`,
     "(but | and) (will | can) [<very>] <improve>",
-    "(but | and | so | now | instead) i am [<very>] (learning | working on | trying | improving | getting better | doing my best | only human)",
+    `(but | and | so | now | instead) i am [<very>]
+      (learning | working on | trying | improving | getting better | doing my best | only human)`,
+    `^ (i | we) can (still | always | also) !(not | feel | have | taste)
+      | i know [that] i can !(not | never)`,
+    `(^ | so) (i | we) (will | am going to) [just]
+      (make !(~ <misfortune>) | set | call | show | write | do what)`,
+    `(i am sure | i know | i hope | maybe) ~ will ~
+      (<good> | better | okay | understand | work out | <improve>)`,
+    "(which | it | that) is (a good thing | a relief | understandable | natural)",
     "i [have] (learned | learnt) !nothing",
     "(i am | i feel | and [am | feel]) [<very>] <thankful> !(... (but | only))",
-    "(it | that | which | this | everything | things) (is | will be) [<very> | perfectly] (okay | fine | alright | all right | normal) !(for | to have)",
+    `(which | (^ | i know | i am sure | though) (it | that | this | everything | things))
+      (is | will be) [<very> | perfectly] (okay | fine | alright | all right | normal)
+      !(for | to have)`,
     "it will pass | at least <pronoun> | luckily | thankfully | fortunately | hopefully",
     "on the (bright side | other hand) | not the end of the world",
     "does not (mean | make me | define)",
@@ -73,9 +95,11 @@ export const CUES = {
     "(will | going to | to) [<very>] <improve>",
     "(will | going to) ~ (<good> | enjoy | love | understand | better)",
     "normal | unlikely | possible | positive",
-    "^ (i | we) (will | am going to) [just] (take | make | start | use | give | put | call | keep) !(... <misfortune>)",
+    `^ (i | we) (will | am going to) [just] (take | make | start | use | give | put | call | keep)
+      !(... <misfortune>)`,
     "sometimes | (maybe | perhaps) (i | we) | i need to | i plan | worth it | helps",
-    "(but | however | so) ~ (love | enjoy | enjoyed | <good> | i know | i am sure | i understand | may | might | not (bad | a big | that bad))",
+    `(but | however | so) ~ (love | enjoy | enjoyed | <good> | (i know | i am sure) !(~~ <will>)
+      | i understand | may | might | not (bad | a big | that bad))`,
     "still ~ (love | enjoy | enjoyed | have | <good>)",
     "so [that] (i | we) (will | do) not",
   ],
@@ -86,6 +110,6 @@ export const CUES = {
   feeling: ["<iFeel>"],
   oneSetback: ["<blundered>"],
   othersTrouble: ["(<someone> | he | she | they) ... <suffered>"],
-  othersOpinion: ["(<others> | must | probably | will) ~ <thinks>"],
-  blame: ["<thatIsBecause>", "(<others> | must | probably | will) ~ <thinks>"],
+  othersOpinion: ["<othersThink>"],
+  blame: ["<thatIsBecause> | <othersThink>"],
 };

@@ -2,7 +2,9 @@ import { parsePattern } from "./notation.js";
 import { createTree, growBranches } from "./tree.js";
 
 // "I will not fail" and "I will avoid a crash" predict nothing bad.
-const REVERSERS = new Set("not never no avoid prevent without against recover".split(" "));
+const REVERSERS = new Set(
+  "not never no barely hardly avoid prevent without against recover".split(" "),
+);
 const CLAUSE_JOINERS = new Set("and but so because since if when or then now that".split(" "));
 
 const lookaheadTrees = new Map();

@@ -9,9 +9,8 @@ const APOSTROPHES = /['\u2018\u2019\u02bc\u2032`\u00b4]/g;
 
 // Without its apostrophe, "I'll" is an ordinary word that these words lead up to.
 const BEFORE_ILL = new Set(
-  "am is are was were be been being feel feels feeling felt get gets getting got fell fall so very really too mentally seriously terminally an the my".split(
-    " ",
-  ),
+  `am is are was were be been being feel feels feeling felt get gets getting got fell fall
+  very really too mentally seriously terminally an the my`.split(/\s+/),
 );
 
 function spellOut(typed, previousWord) {

@@ -2,27 +2,35 @@ export const EMOTIONAL_REASONING = {
   phrases: ["i feel ... ... so it must"],
   shapes: [
     // A feeling offered as proof
-    "<iFeel> ... (so | therefore | then) ~ (must | (has | have) to be | obviously | clearly | probably)",
-    "<iFeel> ... (and | ^) (i | it | something | there | they | he | she) (must | has to be | have to be)",
+    `<iFeel> ... (so | therefore | then) ~
+      (must | (has | have) to be | obviously | clearly | probably)`,
+    `<iFeel> ... (and | ^) (i | it | something | there | they | he | she)
+      (must | has to be | have to be)`,
     "<iFeel> ... ^ something (<bad> | is wrong)",
     "<iFeel> ... ((which | that | it | this) [must] (means | mean | proves | shows) | therefore)",
-    "<iFeel> ... so (i am | it is | that is | this is | there is | i will | it will | something) !(going | *ing | <improve> | time)",
-    "(because | since | if) <iFeel> ... (must | means | it is true | has to be | i am [<very>] (<a> | <flawed>))",
+    `<iFeel> ... so (i am | it is | that is | this is | there is | i will | it will | something)
+      !(going | *ing | <improve> | time)`,
+    `(because | since | if) <iFeel> ...
+      (must | means | it is true | has to be | i am [<very>] (<a> | <flawed>))`,
     "(must | know | is true | is real) ... because (<iFeel> | of how i feel)",
     "i would not (feel | be feeling) ... (if | unless)",
-    "my (gut | feelings | anxiety | fear | guilt) (tells | tell | is telling | says | means | proves)",
+    `my (gut | feelings | anxiety | fear | guilt)
+      (tells | tell | is telling | says | means | proves)`,
     "i can [just] feel it $ | (it | this) [just] feels (true | hopeless | impossible)",
     "i (have | get | have got) (a | this) [_] feeling ... (<misfortune> | <calamity> | not)",
     // An urge taken as an order
     "<iFeel> ... so i [<very>] (need | have to | deserve | can not)",
-    "(urge | urges | craving | cravings) ... (so | means | must mean) i [<very>] (need | have to | must | can not | will not)",
-    "<iFeel> (like | as if | as though) i ~ (can not (cope | stop | resist | go on) | need it | have to | will (die | explode | never))",
+    `(urge | urges | craving | cravings) ... (so | means | must mean) i [<very>]
+      (need | have to | must | can not | will not)`,
+    `<iFeel> (like | as if | as though) i ~
+      (can not (cope | stop | resist | go on) | need it | have to | will (die | explode | never))`,
   ],
   hints: [
     {
       pattern: "^ [so] (i | it | that | something | there) must (be | have | mean)",
       after: "feeling",
     },
-    "i [<very>] feel [<very>] [like] [such] [<a>] [<utter>] (<label> | worthless | useless | hopeless | unlovable | stupid)",
+    `i [<very>] feel [<very>] [like] [such] [<a>] [<utter>]
+      (<label> | worthless | useless | hopeless | unlovable | stupid)`,
   ],
 };

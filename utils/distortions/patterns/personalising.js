@@ -3,7 +3,7 @@ export const PERSONALISING = {
   shapes: [
     // Taking the blame
     "i ~ (blame | blamed | blaming) myself | myself to blame",
-    "i am [<very> | the one] (to blame | at fault)",
+    "i (am | must be) [<very> | the one] (to blame | at fault)",
     "i (am | was | must be) [<very>] the (reason | cause | problem)",
     "i (am | feel) [<very> | <wholly>] responsible for",
     "(it | this | that) is [all] (down to | on) me $",
@@ -12,8 +12,10 @@ export const PERSONALISING = {
     "i ~ (let | letting) (<others> | him | her | them | us) down",
     "i ~ (failed | burden) (<someone> | <everyone> | him | her | them)",
     "i am [<very>] a burden",
-    "i ~ (ruined | ruin | spoiled | spoilt | wrecked) (everything | it for | (his | her | their | our))",
-    "i ~ (made | make | drove | drive | pushed | push) (<others> | him | her | them) (away | leave | cry | sad | angry | mad | upset | unhappy | miserable | sick | ill)",
+    `i ~ (ruined | ruin | spoiled | spoilt | wrecked)
+      (everything | it for | (his | her | their | our))`,
+    `i ~ (made | make | drove | drive | pushed | push) (<others> | him | her | them)
+      (away | leave | cry | sad | angry | mad | upset | unhappy | miserable | sick | ill)`,
     "i [have] (ruined | spoiled | spoilt | wrecked) ~ for (<others> | him | her | them | us)",
     "i [only | just | always] (made | make) (it | things | everything) worse",
     "i (feel | am) [<very>] guilty (that | because | for) ... (<others> | him | her | them)",
@@ -24,20 +26,27 @@ export const PERSONALISING = {
     "because <selfCriticism>",
     "because i (am | was | have | did) not ... enough",
     "because i (was [such] <a> (<bad> | <flawed>) | am not <a> [very] good)",
-    "i must have (done | said) something | something i (did | said) | what (did i do | have i done) (wrong | to | $)",
-    "i (must have | probably) (upset | offended | annoyed | hurt | scared | bored | disappointed | pushed)",
-    "if [only] i (had | was | were) ... (would | might) (not | still | never)",
-    "if i (was | were | had been) [a] (better | more)",
+    `i must have (done | said) something | something i (did | said)
+      | what (did i do | have i done) (wrong | to | $)`,
+    `i (must have | probably) (upset | offended | annoyed | hurt | scared | bored | disappointed
+      | pushed)`,
+    `if [only] i (had | was | were) ... (<others> | this | it) (would | might)
+      (not | still | have)`,
+    "if i (was | were | had been) [a] (better | good | more)",
     "i (should | could) have (stopped | prevented | saved | protected | noticed | been there)",
-    "<iAm> [<very>] <a> [<very>] (<bad> | <flawed>) [_] <carer>",
-    { pattern: "<selfCriticism>", after: "othersTrouble" },
+    {
+      pattern: "<iAm> [<very>] <a> [<very>] (<bad> | <flawed>) [_] <carer>",
+      notAfter: "othersOpinion",
+    },
+    "i [have] failed as <a> | i (was | have | am) not [been] <a> (good | great) <carer>",
+    { pattern: "<selfCriticism>", after: "othersTrouble", notAfter: "othersOpinion" },
   ],
   hints: [
     "because of (how | what | the way | something | who) i",
     "(that | this) is why ~ (me | <selfCriticism>)",
-    "<thatIsBecause> (i | of my) !(... (<good> | love | hard))",
+    "<thatIsBecause> (i am | i was | of my) !(... (<good> | love | hard))",
     { pattern: "<iAm> [<very>] <a> <bad> _", after: "oneSetback" },
-    { pattern: "because (i | of my)", after: "othersTrouble" },
+    { pattern: "because i (did | was | am | have | could) (not | too)", after: "othersTrouble" },
     "(probably | must be | all | maybe) because (i | of my)",
     "i [must have | have] caused",
     { pattern: "i must (have | not | be)", after: "othersTrouble" },

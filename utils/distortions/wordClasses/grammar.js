@@ -35,7 +35,9 @@ export const GRAMMAR = {
 
   iAm: `i [<very>] (am | must be | have become | have always been | will always be)
     | ^ am | makes me`,
-  will: `will | (am | is | are) [<surely>] (going | bound | doomed | destined | sure | likely | about) to`,
+  will: `will
+    | (am | is | are) [<surely> | always]
+      (going | bound | doomed | destined | sure | likely | about) to`,
   surely: `probably | definitely | certainly | surely | obviously | clearly | inevitably
     | undoubtedly | [most] likely | just | all | eventually | soon | only`,
   iBet: `i [just | can] bet | i (just | already) know | i know | i can [just] tell
@@ -45,10 +47,11 @@ export const GRAMMAR = {
   thatIsBecause:
     "(it | this | that) (is | was | must [be] | has to be) [<very> | all] [all] because",
   someday: "one day | someday | some day | one of these days | sooner or later | eventually",
-  forever: `forever | for ever | for the rest of (my | his | her | their | our) (life | lives | days)
-    | for life | my (whole | entire) life | (until | till) i die`,
+  forever: `forever | for ever
+    | for the rest of (my | his | her | their | our) (life | lives | days) | for life
+    | my (whole | entire) life | (until | till) i die`,
   iFeel: `i [<very> | always] (feel | felt | am feeling | keep feeling) | ^ (feel | feeling)
-    | (it | this | that) [<very>] (feels | felt) | i (have | get | have got) (a | this) [_] feeling
-    | i (do not | never) feel | i am [<very>] (anxious | scared | afraid | nervous | worried | terrified
-    | guilty | ashamed | jealous | angry | overwhelmed | panicking)`,
+    | (it | this | that) [<very>] (feels | felt)
+    | i (have | get | have got) (a | this) [_] feeling | i (do not | never) feel
+    | i am [<very>] (anxious | scared | afraid | nervous | worried | terrified | guilty | ashamed | jealous | angry | overwhelmed | panicking)`,
 };

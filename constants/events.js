@@ -1,0 +1,21 @@
+export const EVENT_TYPES = {
+  urge: { name: "Urge", effect: "You felt the pull. Your streak keeps going." },
+  slip: { name: "Slip", effect: "A small step off course. Your streak keeps going." },
+  setback: { name: "Setback", effect: "Your streak starts again from that day." },
+};
+
+export const DEFAULT_TRIGGERS = [
+  "Stress",
+  "Boredom",
+  "Tiredness",
+  "Loneliness",
+  "Anxiety",
+  "Anger",
+  "Sadness",
+  "Hunger",
+  "Social pressure",
+  "Celebration",
+];
+
+export const NO_TRIGGER = "Unspecified";
+export const DEFAULT_INTENSITY = 5;

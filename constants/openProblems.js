@@ -1,0 +1,29 @@
+const START_AGAIN =
+  "You can wipe the data and start again, then restore from an export if you have one.";
+
+// By the reason of an OpenError. A wipe is offered only where there is a `lastResort`.
+export const OPEN_PROBLEMS = {
+  key: {
+    title: "Your data could not be unlocked",
+    advice: "Its key could not be read. This often passes, so retry or restart the device first.",
+    lastResort: `A key does not move to a new phone with a backup. ${START_AGAIN}`,
+  },
+  newer: {
+    title: "Please update the app",
+    advice: "Your data was saved by a newer version. It has been left untouched.",
+  },
+  noCipher: {
+    title: "This build cannot encrypt",
+    advice:
+      "It has no SQLCipher, as in Expo Go, so nothing is stored. Use a development or release build of Tracker.",
+  },
+  otherTab: {
+    title: "Tracker is open in another tab",
+    advice: "Carry on there, or close that tab and retry here.",
+  },
+  unknown: {
+    title: "Your data could not be opened",
+    advice: "Check that the device has free space, then retry or restart the app.",
+    lastResort: START_AGAIN,
+  },
+};

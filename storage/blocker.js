@@ -1,0 +1,44 @@
+import { InputError } from "../utils/errors.js";
+import { validRecord } from "../utils/input.js";
+import { localDate } from "../utils/time.js";
+import { putRecords, selectJson, selectRecords, selectValue } from "./rows.js";
+
+export function readBlockerTab(db, now) {
+  const countQuery = "SELECT count FROM blockStats WHERE date = ?";
+  return db.read(async (sql) => ({
+    domains: await selectRecords(sql, "blockedDomains", "ORDER BY domain"),
+    blockedToday: (await selectValue(sql, countQuery, [localDate(now)])) ?? 0,
+  }));
+}
+
+export function listEnabledDomains(db) {
+  const query =
+    "SELECT json_quote(domain) AS json FROM blockedDomains WHERE enabled ORDER BY domain";
+  return db.read((sql) => selectJson(sql, query));
+}
+
+export async function saveDomain(db, input) {
+  const record = validRecord("blockedDomains", input);
+  await db.write(async (sql) => {
+    const query = "SELECT id FROM blockedDomains WHERE domain = ? AND id <> ?";
+    if (await selectValue(sql, query, [record.domain, record.id])) {
+      throw new InputError({ domain: "That domain is already on your list." });
+    }
+    await putRecords(sql, "blockedDomains", [record]);
+  });
+}
+
+export function deleteDomain(db, id) {
+  return db.write((sql) => sql.runAsync("DELETE FROM blockedDomains WHERE id = ?", [id]));
+}
+
+/** `counts` holds the service's total for each date. The greater count is kept. */
+export function storeBlockCounts(db, counts) {
+  return db.write((sql) =>
+    sql.runAsync(
+      `INSERT INTO blockStats SELECT key, value FROM json_each(?) WHERE true
+       ON CONFLICT (date) DO UPDATE SET count = max(count, excluded.count)`,
+      [JSON.stringify(counts)],
+    ),
+  );
+}

@@ -1,0 +1,35 @@
+import { createPacer } from "../utils/pacing.js";
+import { RECORD_KINDS } from "../utils/records.js";
+import { dropOrphanedDrafts } from "./drafts.js";
+import { totalOf } from "./exportSummary.js";
+import { putRecords, selectValue } from "./rows.js";
+
+const ROWS_PER_INSERT = 500;
+const RESTORE_CACHE_KB = 64 * 1024;
+
+/** Replaces every record with those of a checked export, in one transaction. Settings stay. */
+export function replaceRecords(db, { records, counts }, { signal, onProgress = () => {} } = {}) {
+  const pace = createPacer(signal);
+  return db.write(async (sql) => {
+    // Pages that fall out of the cache are encrypted, written and read again many times over.
+    const usualCache = await selectValue(sql, "SELECT cache_size FROM pragma_cache_size");
+    await sql.execAsync(`PRAGMA cache_size = -${RESTORE_CACHE_KB}`);
+    try {
+      for (const kind of [...RECORD_KINDS].reverse()) await sql.runAsync(`DELETE FROM ${kind}`);
+      let done = 0;
+      for (const kind of RECORD_KINDS) {
+        for (let start = 0; start < counts[kind]; start += ROWS_PER_INSERT) {
+          const batch = records[kind].slice(start, start + ROWS_PER_INSERT);
+          await putRecords(sql, kind, batch);
+          done += batch.length;
+          onProgress(done / totalOf(counts));
+          await pace();
+        }
+      }
+      await dropOrphanedDrafts(sql);
+      await pace();
+    } finally {
+      await sql.execAsync(`PRAGMA cache_size = ${usualCache}`);
+    }
+  });
+}

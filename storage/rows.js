@@ -1,0 +1,87 @@
+// Records cross to and from SQLite as JSON text: one value a query instead of one a field.
+import { mapKinds, RECORDS } from "../utils/records.js";
+import { flagBits } from "../utils/thoughts.js";
+
+// Fields with no column of their own, so that no fact is stored twice.
+const READ_AS = {
+  events: {
+    thoughtId: "(SELECT id FROM thoughts INDEXED BY thoughtsByEvent WHERE eventId = events.id)",
+  },
+  // storage/goals.js works out the real state of a goal that has not ended.
+  goals: { state: "iif(ended, 'ended', 'active')" },
+};
+
+// Columns that are not fields.
+const WRITTEN_FROM = {
+  thoughts: { flagBits },
+  goals: { ended: (goal) => goal.state === "ended" },
+};
+
+function fieldJson(type, value) {
+  if (type === "boolean") return `iif(${value}, 'true', 'false')`;
+  return type === "list" ? value : `json_quote(${value})`;
+}
+
+/** For each kind, the SQL expression that gives a row as its record in JSON. */
+export const RECORD_JSON = mapKinds((kind) => {
+  const parts = Object.entries(RECORDS[kind].fields).map(
+    ([key, { type }], index) =>
+      `'${index === 0 ? "{" : ","}"${key}":', ${fieldJson(type, READ_AS[kind]?.[key] ?? key)}`,
+  );
+  return `concat(${parts.join(", ")}, '}')`;
+});
+
+export const STORED_FIELDS = mapKinds((kind) =>
+  Object.keys(RECORDS[kind].fields).filter((key) => !READ_AS[kind]?.[key]),
+);
+
+export async function selectValue(sql, query, params = []) {
+  const row = await sql.getFirstAsync(`SELECT (${query}) AS value`, params);
+  return row.value;
+}
+
+/** The values of a query whose one column, `json`, holds JSON or numbers. */
+export async function selectJson(sql, query, params) {
+  const joined = await selectValue(sql, `SELECT group_concat(json) FROM (${query})`, params);
+  return JSON.parse(`[${joined ?? ""}]`);
+}
+
+export function selectRecords(sql, kind, clauses, params) {
+  return selectJson(sql, `SELECT ${RECORD_JSON[kind]} AS json FROM ${kind} ${clauses}`, params);
+}
+
+export async function selectRecord(sql, kind, id) {
+  const [record = null] = await selectRecords(sql, kind, "WHERE id = ?", [id]);
+  return record;
+}
+
+/** Up to `limit` records that meet `condition`, newest first, starting below the record `after`. */
+export function selectNewest(sql, kind, { condition, params, after, limit }) {
+  const { time } = RECORDS[kind];
+  const below = after ? `AND (${time}, id) < (?, ?)` : "";
+  return selectRecords(
+    sql,
+    kind,
+    `WHERE ${condition} ${below} ORDER BY ${time} DESC, id DESC LIMIT ?`,
+    [...params, ...(after ? [after[time], after.id] : []), limit],
+  );
+}
+
+/** Inserts checked records, or updates the ones whose id is already there. */
+export function putRecords(sql, kind, records) {
+  const fields = STORED_FIELDS[kind];
+  const extras = Object.entries(WRITTEN_FROM[kind] ?? {});
+  const columns = [...fields, ...extras.map(([column]) => column)];
+  const rows = records.map((record) => {
+    const row = fields.map((key) => record[key]);
+    for (const [, valueOf] of extras) row.push(valueOf(record));
+    return row;
+  });
+  const updates = columns.slice(1).map((column) => `${column} = excluded.${column}`);
+  return sql.runAsync(
+    `INSERT INTO ${kind} (${columns})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${updates}`,
+    [JSON.stringify(rows)],
+  );
+}

@@ -1,0 +1,52 @@
+// Checks what was typed into a form, and words each problem for the field that it goes beside.
+import { MAX_FUTURE_MS } from "../constants/limits.js";
+import { InputError } from "./errors.js";
+import { timestamp } from "./fields.js";
+import { capitalised } from "./format.js";
+import { tidyAndCheck, triggerName } from "./records.js";
+import { findTrigger, tidyTrigger, triggerChoices } from "./triggers.js";
+
+const SUBJECTS = {
+  text: "the thought",
+  evidenceFor: "this answer",
+  evidenceAgainst: "this answer",
+  reframe: "this answer",
+  baselinePerWeek: "the starting number",
+  targetPerWeek: "the target",
+  reductionWeeks: "the number of weeks",
+};
+
+/** A tidied copy of the record; throws an InputError if it is not valid. */
+export function validRecord(kind, input) {
+  const record = { ...input };
+  const problems = tidyAndCheck(kind, record);
+  if (!problems) return record;
+  const messages = Object.entries(problems).map(([key, problem]) => [
+    key,
+    capitalised(`${SUBJECTS[key] ?? `the ${key}`} ${problem}.`),
+  ]);
+  throw new InputError(Object.fromEntries(messages));
+}
+
+export function requirePastTime(key, time, now) {
+  if (timestamp.problem(time)) {
+    throw new InputError({ [key]: "Choose a full date and time, in 1970 or later." });
+  }
+  if (time > now + MAX_FUTURE_MS) {
+    throw new InputError({ [key]: "That time is in the future. Choose now or earlier." });
+  }
+}
+
+export function withTypedTrigger(customTriggers, typed) {
+  const name = tidyTrigger(typed);
+  const problem = triggerName.problem(name);
+  if (problem) throw new InputError({ newTrigger: `A trigger ${problem}.` });
+  const known = findTrigger(triggerChoices(customTriggers), name);
+  if (known) throw new InputError({ newTrigger: `“${known}” is already one of the triggers.` });
+  return [...customTriggers, name];
+}
+
+/** NaN for anything but digits, so that "1.5", "1e3" and "" are all refused. */
+export function typedWholeNumber(typed) {
+  return /^\d+$/.test(typed.trim()) ? Number(typed) : NaN;
+}

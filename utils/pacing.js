@@ -1,0 +1,25 @@
+import { Cancelled } from "./errors.js";
+
+const SLICE_MS = 8;
+
+/** Returns a function for long work to await between steps: it lets the screen draw and cancel. */
+export function createPacer(signal) {
+  let sliceStart = performance.now();
+  return async () => {
+    if (performance.now() - sliceStart >= SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStart = performance.now();
+    }
+    if (signal?.aborted) throw new Cancelled();
+  };
+}
+
+/** Returns a function that runs the tasks given to it one at a time, in order. */
+export function createQueue() {
+  let last = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+}

@@ -1,0 +1,44 @@
+import BlockerSwitch from "../../../components/blocker/BlockerSwitch";
+import DomainEditor from "../../../components/blocker/DomainEditor";
+import DomainRow from "../../../components/blocker/DomainRow";
+import RevokedBanner from "../../../components/blocker/RevokedBanner";
+import Announcement from "../../../components/ui/Announcement";
+import Button from "../../../components/ui/Button";
+import EmptyNote from "../../../components/ui/EmptyNote";
+import Group from "../../../components/ui/Group";
+import ListPage from "../../../components/ui/ListPage";
+import useBlockerTab from "../../../hooks/useBlockerTab";
+
+export default function Blocker() {
+  const tab = useBlockerTab();
+  const { data } = tab.query;
+  return (
+    <ListPage
+      inTabs
+      title="Blocker"
+      subtitle="Put some distance between you and a site."
+      list={{ ...tab.query, rows: data?.domains }}
+      empty={
+        <EmptyNote
+          title="No domains yet"
+          detail="Add a site that you would like to stay away from."
+        />
+      }
+      renderRow={(record) => (
+        <DomainRow
+          record={record}
+          onEdit={() => tab.edit(record)}
+          onToggle={(enabled) => tab.setDomainEnabled(record, enabled)}
+        />
+      )}
+    >
+      <RevokedBanner />
+      <BlockerSwitch tab={tab} blockedToday={data?.blockedToday ?? 0} />
+      <Group title="Your list">
+        <Button icon="plus" label="Add a domain" onPress={tab.add} />
+        <Announcement message={tab.listFailure} />
+      </Group>
+      {tab.editing && <DomainEditor record={tab.editing} onClose={() => tab.edit(null)} />}
+    </ListPage>
+  );
+}

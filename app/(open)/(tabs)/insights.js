@@ -1,0 +1,39 @@
+import Charts from "../../../components/insights/Charts";
+import ChipChoice from "../../../components/ui/ChipChoice";
+import Group from "../../../components/ui/Group";
+import Loaded from "../../../components/ui/Loaded";
+import Page from "../../../components/ui/Page";
+import Segments from "../../../components/ui/Segments";
+import useInsights from "../../../hooks/useInsights";
+
+const RANGES = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
+
+const optionFor = ({ id, name, archived }) => ({
+  value: id,
+  label: archived ? `${name} (archived)` : name,
+});
+
+export default function Insights() {
+  const { query, days, setDays, setBehaviourId } = useInsights();
+  return (
+    <Loaded inTabs query={query}>
+      {({ behaviours, behaviour, insights }) => (
+        <Page inTabs title="Insights" subtitle="What sets it off, and when.">
+          {behaviour && (
+            <Group>
+              <ChipChoice
+                scrolls
+                label="Behaviour"
+                options={behaviours.map(optionFor)}
+                value={behaviour.id}
+                onChange={setBehaviourId}
+              />
+              <Segments label="Range" options={RANGES} value={days} onChange={setDays} />
+            </Group>
+          )}
+          <Charts insights={insights} colour={behaviour?.colour} />
+        </Page>
+      )}
+    </Loaded>
+  );
+}

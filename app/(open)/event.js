@@ -1,0 +1,7 @@
+import EventForm from "../../components/events/EventForm";
+import FormRoute from "../../components/ui/FormRoute";
+import { loadStoredEvent } from "../../hooks/useEventForm";
+
+export default function EditEvent() {
+  return <FormRoute load={loadStoredEvent} Form={EventForm} />;
+}

@@ -1,0 +1,7 @@
+import EventForm from "../../components/events/EventForm";
+import FormRoute from "../../components/ui/FormRoute";
+import { loadNewEvent } from "../../hooks/useEventForm";
+
+export default function LogEvent() {
+  return <FormRoute load={loadNewEvent} Form={EventForm} />;
+}

@@ -1,0 +1,78 @@
+import Announcement from "../../components/ui/Announcement";
+import Group from "../../components/ui/Group";
+import Page from "../../components/ui/Page";
+import Row from "../../components/ui/Row";
+import RowGroup from "../../components/ui/RowGroup";
+import Segments from "../../components/ui/Segments";
+import ThemedText from "../../components/ui/ThemedText";
+import Toggle from "../../components/ui/Toggle";
+import { goBack, goTo } from "../../hooks/navigation";
+import useSettings from "../../hooks/useSettings";
+
+const WEEK_STARTS = [
+  { value: 1, label: "Monday" },
+  { value: 0, label: "Sunday" },
+];
+
+export default function Settings() {
+  const { settings, failure, hasBiometrics, setBiometrics, setWeekStart } = useSettings();
+  const { lockEnabled, biometricEnabled, weekStart } = settings;
+  const toggleLock = (on) => goTo("/pin", on ? {} : { turnOff: "1" });
+  return (
+    <Page
+      title="Settings"
+      subtitle="Your lock and your data."
+      onBack={goBack}
+      footer={failure && <Announcement message={failure} />}
+    >
+      <Group title="Data">
+        <RowGroup>
+          <Row
+            title="Export as JSON"
+            detail="Keep a copy, or restore from one."
+            onPress={() => goTo("/export")}
+          />
+          <Row title="Delete all data" tone="danger" onPress={() => goTo("/delete-all")} />
+        </RowGroup>
+      </Group>
+      <Group title="Lock">
+        <RowGroup>
+          <Row
+            title="Lock with a PIN"
+            detail="Asked for at launch and after a minute away."
+            end={<Toggle label="Lock with a PIN" value={lockEnabled} onValueChange={toggleLock} />}
+          />
+          {lockEnabled && <Row title="Change PIN" onPress={() => goTo("/pin")} />}
+          {lockEnabled && (
+            <Row
+              title="Unlock with biometrics"
+              detail={
+                hasBiometrics ? "Your PIN always works too." : "Not available on this device."
+              }
+              end={
+                <Toggle
+                  label="Unlock with biometrics"
+                  value={biometricEnabled}
+                  disabled={!hasBiometrics && !biometricEnabled}
+                  onValueChange={setBiometrics}
+                />
+              }
+            />
+          )}
+        </RowGroup>
+      </Group>
+      <Group title="Week starts on">
+        <Segments
+          label="Week starts on"
+          options={WEEK_STARTS}
+          value={weekStart}
+          onChange={setWeekStart}
+        />
+      </Group>
+      <ThemedText variant="caption" tone="muted">
+        This app is not medical care. Stopping alcohol or some drugs suddenly can be dangerous, so
+        talk to a doctor first. In a crisis, call your local emergency services.
+      </ThemedText>
+    </Page>
+  );
+}

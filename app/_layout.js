@@ -1,0 +1,41 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import Gate from "../components/shell/Gate";
+import Button from "../components/ui/Button";
+import Page from "../components/ui/Page";
+import LockProvider from "../context/Lock";
+import SessionProvider, { useSession } from "../context/Session";
+
+export default function RootLayout() {
+  return (
+    <SessionProvider>
+      <StatusBar style="auto" />
+      <WhenOpened />
+    </SessionProvider>
+  );
+}
+
+// The splash screen stays until the navigator is drawn.
+function WhenOpened() {
+  const { stage } = useSession();
+  const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold });
+  if (stage === "opening" || !(fontsLoaded || fontError)) return null;
+  return (
+    <LockProvider>
+      <Gate />
+    </LockProvider>
+  );
+}
+
+// The error's own message is not shown, as it could hold the user's text.
+export function ErrorBoundary({ retry }) {
+  return (
+    <Page
+      title="Something went wrong"
+      subtitle="What you saved is safe."
+      footer={<Button kind="primary" label="Retry" onPress={retry} />}
+    />
+  );
+}

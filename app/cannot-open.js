@@ -1,0 +1,25 @@
+import WipeOffer from "../components/data/WipeOffer";
+import Announcement from "../components/ui/Announcement";
+import Button from "../components/ui/Button";
+import Notice from "../components/ui/Notice";
+import Page from "../components/ui/Page";
+import { OPEN_PROBLEMS } from "../constants/openProblems";
+import { useSession } from "../context/Session";
+import useAction from "../hooks/useAction";
+
+export default function CannotOpen() {
+  const { problem, retried, retry } = useSession();
+  const { run, busy } = useAction();
+  const { title, advice, lastResort } = OPEN_PROBLEMS[problem] ?? OPEN_PROBLEMS.unknown;
+  return (
+    <Page title={title} subtitle={advice}>
+      <Button kind="primary" label="Retry" busy={busy} onPress={() => run(retry)} />
+      {retried && !busy && <Announcement tone="muted" message="It still did not open." />}
+      {lastResort && (
+        <Notice title="If it never opens" message={lastResort}>
+          <WipeOffer />
+        </Notice>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import { numberText } from "../../utils/format";
+import Announcement from "../ui/Announcement";
+import Button from "../ui/Button";
+import Group from "../ui/Group";
+import Notice from "../ui/Notice";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import Toggle from "../ui/Toggle";
+
+export default function BlockerSwitch({ tab, blockedToday }) {
+  const { status, switching } = tab;
+  return (
+    <Group>
+      {status?.supported === false && (
+        <Notice
+          title="Blocking is not available here"
+          message="It needs Android 10 or later. You can still keep your list, and the rest of the app works as usual."
+        />
+      )}
+      {status?.supported && (
+        <RowGroup>
+          <Row
+            title="Block listed domains"
+            detail="Android will ask to set up a VPN, which runs only on this phone and sees only the names being looked up."
+            end={
+              <Toggle
+                label="Block listed domains"
+                value={status.enabled}
+                disabled={switching.busy}
+                onValueChange={tab.setEnabled}
+              />
+            }
+          />
+          <Row accessible title="Blocked today" value={numberText(blockedToday)} />
+        </RowGroup>
+      )}
+      <Announcement message={switching.failure} />
+      {status?.enabled && status.privateDns && (
+        <Notice
+          title="Blocking is not in effect"
+          message="Private DNS goes round it. In Android’s network settings, set Private DNS to Automatic or Off."
+        />
+      )}
+      {tab.outOfStep && (
+        <Notice message="The blocker could not be brought up to date with your list.">
+          <Button label="Retry" onPress={tab.sync} />
+        </Notice>
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,33 @@
+import useDomainEditor from "../../hooks/useDomainEditor";
+import Announcement from "../ui/Announcement";
+import Button from "../ui/Button";
+import Dialog from "../ui/Dialog";
+import TextField from "../ui/TextField";
+
+export default function DomainEditor({ record, onClose }) {
+  const editor = useDomainEditor(record, onClose);
+  const { offeredHost } = editor;
+  const isNew = record.domain === "";
+  return (
+    <Dialog title={isNew ? "Add a domain" : "Edit domain"} onCancel={onClose}>
+      <TextField
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={isNew}
+        inputMode="url"
+        label="Domain"
+        hint="Like example.com. Its subdomains are blocked too."
+        value={editor.domain}
+        error={editor.errors.domain}
+        onChange={editor.setDomain}
+        onSubmitEditing={editor.save}
+      />
+      {offeredHost && (
+        <Button label={`Use ${offeredHost}`} onPress={() => editor.setDomain(offeredHost)} />
+      )}
+      <Announcement message={editor.failure} />
+      <Button kind="primary" label="Save" busy={editor.busy} onPress={editor.save} />
+      {!isNew && <Button kind="danger" label="Remove" onPress={editor.remove} />}
+    </Dialog>
+  );
+}

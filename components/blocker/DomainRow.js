@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import Toggle from "../ui/Toggle";
+
+export default function DomainRow({ record, onEdit, onToggle }) {
+  return (
+    <RowGroup>
+      <View style={styles.line}>
+        <View style={styles.name}>
+          <Row
+            title={record.domain}
+            detail={record.enabled ? "With its subdomains" : "Paused"}
+            aria-label={`Edit ${record.domain}`}
+            onPress={onEdit}
+            end={null}
+          />
+        </View>
+        <Toggle label={`Block ${record.domain}`} value={record.enabled} onValueChange={onToggle} />
+      </View>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: "center", flexDirection: "row", paddingRight: SPACE.md },
+  name: { flex: 1 },
+});

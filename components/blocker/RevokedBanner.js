@@ -1,0 +1,21 @@
+import { useBlocker } from "../../context/Blocker";
+import useAction from "../../hooks/useAction";
+import { stopBlocker } from "../../services/blocker";
+import Announcement from "../ui/Announcement";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+
+export default function RevokedBanner() {
+  const { status, sync } = useBlocker();
+  const action = useAction("That did not work. Please try again.");
+  if (!status?.revoked) return null;
+  return (
+    <Notice
+      title="The blocker was switched off"
+      message="The system or another VPN app took over. You can turn it on again on the Blocker tab."
+    >
+      <Button label="OK" onPress={() => action.run(() => stopBlocker().then(sync))} />
+      <Announcement message={action.failure} />
+    </Notice>
+  );
+}

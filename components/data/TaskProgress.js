@@ -1,0 +1,17 @@
+import Button from "../ui/Button";
+import Group from "../ui/Group";
+import Meter from "../ui/Meter";
+import ThemedText from "../ui/ThemedText";
+
+/** `progress` comes from useProgress. */
+export default function TaskProgress({ label, progress }) {
+  return (
+    <Group>
+      <ThemedText tone="muted">
+        {label}… {progress.percent}%
+      </ThemedText>
+      <Meter label={label} percent={progress.percent} />
+      <Button label="Cancel" onPress={progress.cancel} />
+    </Group>
+  );
+}

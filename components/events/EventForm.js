@@ -1,0 +1,75 @@
+import { EVENT_TYPES } from "../../constants/events";
+import { MAX_INTENSITY, MAX_NOTE_LENGTH, MAX_THOUGHT_LENGTH } from "../../constants/limits";
+import { goTo } from "../../hooks/navigation";
+import useEventForm from "../../hooks/useEventForm";
+import Button from "../ui/Button";
+import DeleteButton from "../ui/DeleteButton";
+import Field from "../ui/Field";
+import FormPage from "../ui/FormPage";
+import Segments from "../ui/Segments";
+import TextField from "../ui/TextField";
+import TriggerField from "./TriggerField";
+import WhenField from "./WhenField";
+
+const TYPE_OPTIONS = Object.entries(EVENT_TYPES).map(([value, { name }]) => ({
+  value,
+  label: name,
+}));
+const INTENSITY_OPTIONS = Array.from({ length: MAX_INTENSITY + 1 }, (_, value) => ({
+  value,
+  label: String(value),
+}));
+
+export default function EventForm({ source }) {
+  const { behaviour, event, isNew } = source;
+  const { form, thoughtId, save, remove } = useEventForm(source);
+  const type = EVENT_TYPES[form.values.type];
+  return (
+    <FormPage
+      form={form}
+      title={isNew ? "Log" : "Edit event"}
+      subtitle={behaviour.name}
+      buttons={
+        <Button
+          kind="primary"
+          label={`Save ${type.name.toLowerCase()}`}
+          busy={form.busy}
+          onPress={save}
+        />
+      }
+    >
+      <Field hint={type.effect}>
+        <Segments label="Type" options={TYPE_OPTIONS} {...form.bind("type")} />
+      </Field>
+      <WhenField openedAt={source.now} {...form.bind("occurredAt")} />
+      <Field label="Intensity, from 0 (none) to 10" error={form.errors.intensity}>
+        <Segments
+          label="Intensity"
+          columns={6}
+          options={INTENSITY_OPTIONS}
+          {...form.bind("intensity")}
+        />
+      </Field>
+      <TriggerField
+        ownTriggers={[...behaviour.customTriggers, ...event.triggers]}
+        {...form.bind("triggers")}
+      />
+      {thoughtId ? (
+        <Button
+          label="Open its thought check"
+          onPress={() => goTo("/thought", { id: thoughtId })}
+        />
+      ) : (
+        <TextField
+          multiline
+          label="What were you thinking?"
+          hint="Optional. You can check the thought afterwards."
+          limit={MAX_THOUGHT_LENGTH}
+          {...form.bind("text")}
+        />
+      )}
+      <TextField multiline label="Note (optional)" limit={MAX_NOTE_LENGTH} {...form.bind("note")} />
+      {!isNew && <DeleteButton noun="event" thoughtCount={thoughtId ? 1 : 0} onDelete={remove} />}
+    </FormPage>
+  );
+}

@@ -1,0 +1,25 @@
+import { findTrigger, triggerChoices } from "../../utils/triggers";
+import Chip from "../ui/Chip";
+import Field from "../ui/Field";
+import Wrap from "../ui/Wrap";
+
+export default function TriggerField({ value, error, onChange, ownTriggers }) {
+  return (
+    <Field label="Triggers (optional)" error={error}>
+      <Wrap role="group" aria-label="Triggers">
+        {triggerChoices([...ownTriggers, ...value]).map((name) => {
+          const chosen = findTrigger(value, name);
+          const toggled = chosen ? value.filter((other) => other !== chosen) : [...value, name];
+          return (
+            <Chip
+              key={name}
+              label={name}
+              selected={Boolean(chosen)}
+              onPress={() => onChange(toggled)}
+            />
+          );
+        })}
+      </Wrap>
+    </Field>
+  );
+}

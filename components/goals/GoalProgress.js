@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+import { GOAL_STATES } from "../../constants/goals";
+import { SPACE } from "../../constants/theme";
+import { goalProgressText, goalTitle } from "../../utils/goalWording";
+import Meter from "../ui/Meter";
+import ThemedText from "../ui/ThemedText";
+import Wrap from "../ui/Wrap";
+
+export default function GoalProgress({ goal }) {
+  return (
+    <View style={styles.goal}>
+      <Wrap style={styles.top}>
+        <ThemedText variant="strong">{goalTitle(goal)}</ThemedText>
+        <ThemedText variant="label" tone="muted">
+          {GOAL_STATES[goal.state]}
+        </ThemedText>
+      </Wrap>
+      {goal.type === "reset" && <Meter label={goalTitle(goal)} percent={goal.progress.percent} />}
+      <ThemedText tone="muted">{goalProgressText(goal)}</ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  goal: { gap: SPACE.sm },
+  top: { justifyContent: "space-between", rowGap: 0 },
+});

@@ -1,0 +1,25 @@
+import useBackButton from "../../hooks/useBackButton";
+import useNewPin from "../../hooks/useNewPin";
+import Announcement from "../ui/Announcement";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+import Page from "../ui/Page";
+import PinField from "./PinField";
+
+export default function NewPinPage({ onChosen, onBack }) {
+  const { bind, submit, busy, failure } = useNewPin(onChosen);
+  useBackButton(onBack);
+  return (
+    <Page
+      title="Choose a PIN"
+      subtitle="4 to 8 digits."
+      onBack={onBack}
+      footer={<Button kind="primary" label="Save PIN" busy={busy} onPress={submit} />}
+    >
+      <PinField label="New PIN" {...bind("pin")} />
+      <PinField label="The same PIN again" onSubmitEditing={submit} {...bind("again")} />
+      <Announcement message={failure} />
+      <Notice message="If you forget your PIN, the only way back in is to wipe all your data. Keep an export somewhere safe." />
+    </Page>
+  );
+}

@@ -1,0 +1,39 @@
+import { waitText } from "../../utils/format";
+import Announcement from "../ui/Announcement";
+import Button from "../ui/Button";
+import Page from "../ui/Page";
+import ThemedText from "../ui/ThemedText";
+import PinField from "./PinField";
+
+/** Asks for the current PIN; `check` comes from usePinCheck. */
+export default function PinCheckPage({ check, label, submitLabel, children, ...heading }) {
+  const footer = (
+    <Button
+      kind="primary"
+      label={submitLabel}
+      busy={check.busy}
+      disabled={check.waiting}
+      onPress={check.submit}
+    />
+  );
+  return (
+    <Page footer={footer} {...heading}>
+      <PinField
+        autoFocus
+        label={label}
+        readOnly={check.waiting}
+        value={check.pin}
+        error={check.errors.pin}
+        onChange={check.setPin}
+        onSubmitEditing={check.submit}
+      />
+      {check.waiting && (
+        <ThemedText role="timer" variant="strong">
+          Too many tries. Try again in {waitText(check.wait)}.
+        </ThemedText>
+      )}
+      <Announcement message={check.failure} />
+      {children}
+    </Page>
+  );
+}

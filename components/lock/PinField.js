@@ -1,0 +1,5 @@
+import TextField from "../ui/TextField";
+
+export default function PinField(props) {
+  return <TextField secureTextEntry inputMode="numeric" autoCorrect={false} {...props} />;
+}

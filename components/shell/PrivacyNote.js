@@ -1,0 +1,31 @@
+import Glyph from "../ui/Glyph";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+
+const POINTS = [
+  {
+    icon: "phone",
+    title: "It stays on this device",
+    detail: "There is no account, no cloud and no tracking. It works offline.",
+  },
+  {
+    icon: "lock",
+    title: "It is encrypted",
+    detail: "Add a PIN if anyone else might open the app.",
+  },
+  {
+    icon: "file",
+    title: "It is yours",
+    detail: "Export or delete everything at any time. An export is your only backup.",
+  },
+];
+
+export default function PrivacyNote() {
+  return (
+    <RowGroup>
+      {POINTS.map(({ icon, ...words }) => (
+        <Row key={icon} start={<Glyph name={icon} />} {...words} />
+      ))}
+    </RowGroup>
+  );
+}

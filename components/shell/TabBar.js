@@ -1,0 +1,66 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FONTS, RADIUS, SPACE } from "../../constants/theme";
+import { themed } from "../../context/theme";
+import Glyph from "../ui/Glyph";
+import { pageColumn } from "../ui/PageFrame";
+import Tap from "../ui/Tap";
+import ThemedText from "../ui/ThemedText";
+
+export const TABS = {
+  index: { label: "Home", icon: "home" },
+  thoughts: { label: "Thoughts", icon: "thought" },
+  insights: { label: "Insights", icon: "chart" },
+  blocker: { label: "Blocker", icon: "shield" },
+};
+
+export default function TabBar({ state, navigation }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACE.sm) }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {Object.entries(TABS).map(([name, { label, icon }]) => {
+          const active = state.routes[state.index].name === name;
+          const tone = active ? "text" : "muted";
+          return (
+            <Tap
+              key={name}
+              role="tab"
+              aria-selected={active}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.dash, active && styles.activeDash]} />
+              <Glyph name={icon} tone={tone} />
+              <ThemedText
+                tone={tone}
+                maxFontSizeMultiplier={1.3}
+                style={[styles.label, active && styles.activeLabel]}
+              >
+                {label}
+              </ThemedText>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  bar: {
+    backgroundColor: palette.page,
+    borderTopColor: palette.hairline,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  tabs: { ...pageColumn, flexDirection: "row" },
+  tab: { alignItems: "center", flex: 1, gap: SPACE.xs, paddingTop: SPACE.sm },
+  dash: { borderRadius: RADIUS.round, height: 2, width: 18 },
+  activeDash: { backgroundColor: palette.text },
+  label: { fontSize: 12, lineHeight: 16 },
+  activeLabel: { fontFamily: FONTS.strong },
+}));

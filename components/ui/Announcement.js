@@ -1,0 +1,18 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
+import ThemedText from "./ThemedText";
+
+/** Text that a screen reader speaks when it appears. It draws nothing without a message. */
+export default function Announcement({ message, tone = "danger", ...props }) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+  return (
+    <ThemedText role="alert" aria-live="polite" tone={tone} {...props}>
+      {message}
+    </ThemedText>
+  );
+}

@@ -1,0 +1,10 @@
+import Button from "./Button";
+import Notice from "./Notice";
+
+export default function LoadFailure({ onRetry }) {
+  return (
+    <Notice message="This could not be loaded just now. Your entries are unchanged.">
+      <Button label="Retry" onPress={onRetry} />
+    </Notice>
+  );
+}

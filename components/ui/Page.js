@@ -1,0 +1,23 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme";
+import { RevealContext, useRevealer } from "../../hooks/useReveal";
+import PageFrame, { pageColumn } from "./PageFrame";
+import PageHeading from "./PageHeading";
+
+export default function Page({ inTabs, footer, children, ...heading }) {
+  const { reveal, scrollProps, contentRef } = useRevealer();
+  return (
+    <PageFrame inTabs={inTabs} footer={footer}>
+      <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <PageHeading {...heading} />
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...pageColumn, gap: SPACE.page, padding: SPACE.page },
+});

@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from "react-native";
+import { TARGET } from "../../constants/theme";
+
+/** The base of everything that can be tapped: big enough for a thumb, and dimmed while pressed. */
+export default function Tap({ role = "button", disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET },
+  dimmed: { opacity: 0.55 },
+});

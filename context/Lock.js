@@ -1,0 +1,37 @@
+import { createContext, useContext, useEffect, useState } from "react";
+import { onBackground, onResume, stopAll } from "../services/appState";
+import { hideFromAppSwitcher } from "../services/screenPrivacy";
+import { locksOnReturn } from "../utils/lock";
+import { useSession } from "./Session";
+
+const LockContext = createContext(null);
+
+/** `locked` means that the lock screen is due; `covered`, that the app is away with a lock on. */
+export const useLock = () => useContext(LockContext);
+
+export default function LockProvider({ children }) {
+  const { settings, locked, setLocked } = useSession();
+  const lockEnabled = Boolean(settings?.lockEnabled);
+  const [covered, setCovered] = useState(false);
+
+  useEffect(() => {
+    // If the system refuses, the cover still hides the screen.
+    hideFromAppSwitcher(lockEnabled).catch(() => {});
+    if (!lockEnabled) return;
+    let leftAt = null;
+    return stopAll([
+      onBackground(() => {
+        leftAt ??= Date.now();
+        setCovered(true);
+      }),
+      onResume(() => {
+        if (leftAt !== null && locksOnReturn(leftAt, Date.now())) setLocked(true);
+        leftAt = null;
+        setCovered(false);
+      }),
+    ]);
+  }, [lockEnabled, setLocked]);
+
+  const lock = { locked, covered: covered && lockEnabled, unlock: () => setLocked(false) };
+  return <LockContext value={lock}>{children}</LockContext>;
+}

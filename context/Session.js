@@ -1,0 +1,80 @@
+// The open database and its settings. `stage` is "opening", "problem", "firstRun" or "ready".
+import { createContext, useCallback, useContext, useEffect, useState } from "react";
+import { onResume } from "../services/appState";
+import { removeStaleExports } from "../services/exporting";
+import { openOrCreateDatabase, startUp } from "../services/startup";
+import { isWipeMarked } from "../services/vault";
+import { wipeEverything } from "../services/wipe";
+import { changeSettings, readSettings } from "../storage/settings";
+
+const SessionContext = createContext(null);
+
+export const useSession = () => useContext(SessionContext);
+export const useDatabase = () => useSession().db;
+
+const stateOf = (db, settings) => ({ stage: settings ? "ready" : "firstRun", db, settings });
+
+async function launch() {
+  try {
+    const db = await startUp();
+    const settings = db && (await readSettings(db));
+    return { ...stateOf(db, settings), locked: Boolean(settings?.lockEnabled) };
+  } catch (error) {
+    return { stage: "problem", problem: error.reason ?? "unknown" };
+  }
+}
+
+export default function SessionProvider({ children }) {
+  const [state, setState] = useState({ stage: "opening" });
+  const { db } = state;
+
+  useEffect(() => {
+    launch().then(setState);
+    return onResume(() => removeStaleExports().catch(() => {}));
+  }, []);
+
+  useEffect(() => {
+    // Keeps the same state when nothing changed, so that a save does not redraw every screen.
+    const adopt = (settings) =>
+      setState((old) =>
+        old.db !== db ||
+        old.stage !== "ready" ||
+        JSON.stringify(old.settings) === JSON.stringify(settings)
+          ? old
+          : { ...old, settings },
+      );
+    return db?.onChange(() => readSettings(db).then(adopt, () => {}));
+  }, [db]);
+
+  const setLocked = useCallback((locked) => setState((old) => ({ ...old, locked })), []);
+
+  const session = {
+    ...state,
+    setLocked,
+
+    async retry() {
+      setState({ ...(await launch()), retried: true });
+    },
+
+    /** Creates the database, runs `prepare` on it, and opens Home with these first settings. */
+    async finishFirstRun({ settings = {}, prepare }) {
+      const created = db ?? (await openOrCreateDatabase());
+      setState(stateOf(created, null));
+      await prepare?.(created);
+      await changeSettings(created, settings);
+      setState(stateOf(created, await readSettings(created)));
+    },
+
+    async wipe() {
+      try {
+        await wipeEverything(db);
+      } catch (error) {
+        // Before the marker is written, nothing has been touched.
+        if (!(await isWipeMarked())) throw error;
+      }
+      setState(await launch());
+    },
+  };
+
+  return <SessionContext value={session}>{children}</SessionContext>;
+}

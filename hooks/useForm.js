@@ -1,0 +1,93 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useDatabase } from "../context/Session";
+import { onBackground } from "../services/appState";
+import { confirmByTouch } from "../services/haptics";
+import { dropDraft, keepDraft, readDraftContents } from "../storage/drafts";
+import { newId } from "../utils/ids";
+import useAction from "./useAction";
+import useQuery from "./useQuery";
+
+/** Loads what a form starts from: `load`'s answer, and the `draft` if one is being continued. */
+export function useFormSource(load, id, draftId) {
+  async function loadWithDraft(db, now) {
+    const source = await load(db, id, now);
+    const contents = draftId && (await readDraftContents(db, draftId));
+    return source && { ...source, now, draft: contents ? { id: draftId, contents } : null };
+  }
+  return useQuery(loadWithDraft, `${id} ${draftId}`, { once: true });
+}
+
+/**
+ * A form's values, errors and leaving. `name` is its route and `subjectId` that route's `id`.
+ * Unsaved changes are stored as a draft when the app goes to the background.
+ */
+export default function useForm({ name, subjectId = null, initial, source: { draft, now } }) {
+  const db = useDatabase();
+  const navigation = useNavigation();
+  const action = useAction();
+  const [draftId] = useState(() => draft?.id ?? newId(now));
+  const [saved, setSaved] = useState(initial);
+  const [values, setValues] = useState(draft?.contents ?? saved);
+  const [leaving, setLeaving] = useState(null);
+  const hasDraft = useRef(Boolean(draft));
+  const finished = useRef(false);
+  const changed = JSON.stringify(values) !== JSON.stringify(saved);
+
+  const keepIfChanged = useEffectEvent(() => {
+    if (!changed || finished.current) return;
+    hasDraft.current = true;
+    // Nobody is looking, and the form itself still holds the text.
+    keepDraft(db, { id: draftId, form: name, subjectId, contents: values }).catch(() => {});
+  });
+  useEffect(() => onBackground(() => keepIfChanged()), []);
+
+  async function forgetDraft() {
+    // A draft that stays is only offered again, and saving it twice saves one record.
+    if (hasDraft.current) await dropDraft(db, draftId).catch(() => {});
+    hasDraft.current = false;
+  }
+
+  usePreventRemove(changed, ({ data }) =>
+    finished.current ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
+
+  function set(changes) {
+    setValues((old) => ({ ...old, ...changes }));
+    Object.keys(changes).forEach(action.clearError);
+  }
+
+  /** Runs `save`, and then `next` with its result. Without `stay`, `next` leaves the form. */
+  function submit(save, next, { stay = false } = {}) {
+    if (finished.current) return;
+    return action.run(async () => {
+      const result = await save();
+      finished.current = !stay;
+      setSaved(values);
+      await forgetDraft();
+      if (!stay) confirmByTouch();
+      next(result);
+    });
+  }
+
+  return {
+    ...action,
+    values,
+    set,
+    submit,
+    bind: (key) => ({
+      value: values[key],
+      error: action.errors[key],
+      onChange: (value) => set({ [key]: value }),
+    }),
+    leaving: leaving !== null,
+    stay: () => setLeaving(null),
+    discard() {
+      finished.current = true;
+      setLeaving(null);
+      forgetDraft();
+      navigation.dispatch(leaving);
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { useState } from "react";
+import { randomHex } from "../services/random";
+import { lockSettings } from "../storage/lock";
+import { InputError } from "../utils/errors";
+import { pinProblem } from "../utils/lock";
+import useAction from "./useAction";
+
+const SALT_BYTES = 16;
+
+/** Asks for a new PIN twice, then calls `store` with the settings that turn it on. */
+export default function useNewPin(store) {
+  const action = useAction();
+  const [values, setValues] = useState({ pin: "", again: "" });
+
+  return {
+    ...action,
+    bind: (key) => ({
+      value: values[key],
+      error: action.errors[key],
+      onChange(value) {
+        setValues((old) => ({ ...old, [key]: value }));
+        action.clearError(key);
+      },
+    }),
+    submit: () =>
+      action.run(async () => {
+        const problem = pinProblem(values.pin);
+        if (problem) throw new InputError({ pin: problem });
+        if (values.again !== values.pin) throw new InputError({ again: "The two PINs differ." });
+        await store(await lockSettings(values.pin, randomHex(SALT_BYTES)));
+      }),
+  };
+}

@@ -1,0 +1,16 @@
+import * as ScreenCapture from "expo-screen-capture";
+import { Platform } from "react-native";
+
+const FULL_BLUR = 1;
+
+/** Hides the app's content from the app switcher. On Android that also stops screenshots. */
+export function hideFromAppSwitcher(hidden) {
+  if (Platform.OS === "ios") {
+    return hidden
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR)
+      : ScreenCapture.disableAppSwitcherProtectionAsync();
+  }
+  return hidden
+    ? ScreenCapture.preventScreenCaptureAsync()
+    : ScreenCapture.allowScreenCaptureAsync();
+}

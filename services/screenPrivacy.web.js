@@ -1,0 +1,2 @@
+// A page cannot hide itself from the browser's tab switcher.
+export const hideFromAppSwitcher = async () => {};

@@ -1,0 +1,19 @@
+import { openDatabase } from "../storage/database";
+import { removeExportFiles } from "./exportFiles";
+import { removePickedCopies } from "./filePicker";
+import { claimStorage, connectToDatabase, databaseExists, isWipeMarked } from "./vault";
+import { wipeEverything } from "./wipe";
+
+export async function openOrCreateDatabase() {
+  if (await isWipeMarked()) throw new Error("A wipe is not finished");
+  return openDatabase(await connectToDatabase());
+}
+
+/** Finishes what the last run left undone, then opens the database. Null means there is none. */
+export async function startUp() {
+  await claimStorage();
+  if (await isWipeMarked()) await wipeEverything(null);
+  // A leftover that will not go must not keep anyone from their data; the next launch tries again.
+  await Promise.allSettled([removeExportFiles(), removePickedCopies()]);
+  return (await databaseExists()) ? openOrCreateDatabase() : null;
+}

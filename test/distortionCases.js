@@ -200,6 +200,11 @@ export const QUIET = [
   "Maybe I should ask for help",
   "She must be busy",
   "I used to think I was a loser",
+  "It's completely normal to have cravings",
+  "I don't need everyone to like me",
+  "I'm not going to get a drink",
+  "Even in the worst case I would cope",
+  "I never manage Fridays, but I hope to this week",
 ];
 
 /** Sentences that only look negated or balanced, with the code that must survive. */
@@ -243,4 +248,16 @@ export const STILL_FLAGGED = [
   ["Only the bad parts count", "NEGFILT"],
   ["They left because of me", "PERS"],
   ["I feel like I'm not good enough so it must be true", "EMOT"],
+  ["So that's my fault", "PERS"],
+  ["It's my fault but I don't think I can fix it", "PERS"],
+  ["it was my fault but nothing will change", "PERS"],
+  ["As long as I drink everyone will judge me", "OVERGEN"],
+  ["I always try but it's not going to help", "ALLNOT"],
+  ["I drink so that I never have to think", "ALLNOT"],
+  ["I always fail but I wish I could change", "ALLNOT"],
+  ["I should stop but it will feel so good", "SHOULD"],
+  ["I should stop but a drink will help", "SHOULD"],
+  ["The day is ruined but I have to pretend it is fine", "MAX"],
+  ["I'm pathetic. I hope nobody saw.", "LABEL"],
+  ["I've blown it so I'll finish the bottle", "ALLNOT"],
 ];

@@ -105,6 +105,16 @@ describe("detectDistortions", () => {
     expect(detectDistortions("I'm glad I came. I will panic.")).toEqual([]);
   });
 
+  test("hope does not count when it is doubted or taken back", () => {
+    expect(detectDistortions("I will panic and it will not be okay")).toEqual(["CONCL"]);
+    expect(detectDistortions("I'm glad I came, but I will panic")).toEqual(["CONCL"]);
+  });
+
+  test("a promise gives only the code of its core phrase", () => {
+    expect(detectDistortions("I'll never drink again")).toEqual(["ALLNOT"]);
+    expect(detectDistortions("I'll never stop drinking")).toEqual(["OVERGEN", "CONCL", "ALLNOT"]);
+  });
+
   test("lists each code once, in the app's order", () => {
     expect(detectDistortions("Never. I should. Always. My fault. I must.")).toEqual([
       "PERS",

@@ -4,6 +4,19 @@ const REACH = 30;
 
 const ENDS_CLAUSE = new Set(["but", "and", "so"]);
 
+const DOUBTS = new Set("not never no nothing nobody none doubt wish".split(" "));
+const DOUBT_REACH = 4;
+const CAN_BE_DOUBTED = new Set(["coping", "hope", "plan"]);
+
+// "It will not be okay" and "I don't think I can" hold hopeful words and no hope.
+function isDoubted(words, hit) {
+  for (let at = hit.from; at > Math.max(0, hit.from - DOUBT_REACH); at -= 1) {
+    if (words[at].opensClause || ENDS_CLAUSE.has(words[at].word)) return false;
+    if (DOUBTS.has(words[at - 1].word)) return true;
+  }
+  return false;
+}
+
 // Fast typing has no commas, so a second subject also ends the clause that a cue opens:
 // in "even though i try i always fail", only "i try" is conceded.
 function leadsUpTo(words, hit, match) {
@@ -23,6 +36,7 @@ function leadsUpTo(words, hit, match) {
 export function readContext(words, cueHits) {
   const hitsByCue = new Map();
   for (const hit of cueHits) {
+    if (CAN_BE_DOUBTED.has(hit.rule.cue) && isDoubted(words, hit)) continue;
     if (!hitsByCue.has(hit.rule.cue)) hitsByCue.set(hit.rule.cue, []);
     hitsByCue.get(hit.rule.cue).push(hit);
   }
@@ -58,11 +72,32 @@ export function readContext(words, cueHits) {
     );
   }
 
-  function isHopeful(match) {
+  function turnsBetween(first, second, match) {
+    return hasCue("contrast", match, ({ from }) => first.to <= from && from <= second.from);
+  }
+
+  function turnsTo(cue, match, sentencesAhead) {
     return hasCue(
-      "hope",
+      cue,
       match,
-      (hit, distance) => Math.abs(distance) <= 1 && (hit.to <= match.from || hit.from >= match.to),
+      (hit, distance) =>
+        hit.from >= match.to && distance <= sentencesAhead && turnsBetween(match, hit, match),
+    );
+  }
+
+  function isAnswered(match) {
+    return hasCue("coping", match, (hit) => hit.from >= match.to) || turnsTo("hope", match, 1);
+  }
+
+  // In "I want to improve, but I'll fail", the "but" takes the hope back.
+  function isHopeful(match) {
+    return (
+      hasCue("plan", match, (hit) => hit.from > match.from) ||
+      hasCue("hope", match, (hit, distance) =>
+        hit.to <= match.from
+          ? distance >= -1 && !turnsBetween(hit, match, match)
+          : hit.from >= match.to,
+      )
     );
   }
 
@@ -79,7 +114,8 @@ export function readContext(words, cueHits) {
     if (notAfter && follows(notAfter, match, 0)) return false;
     if (after && !follows(after, match, 1)) return false;
     if (isNegated(match)) return false;
-    if (isBalanced(match, strength === "phrases" ? 0 : 1)) return false;
+    if (strength === "phrases") return !isBalanced(match, 0) && !turnsTo("coping", match, 0);
+    if (isBalanced(match, 1) || isAnswered(match)) return false;
     return strength !== "hints" || !isHopeful(match);
   };
 }

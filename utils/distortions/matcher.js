@@ -3,7 +3,8 @@ import { createTree, growBranches } from "./tree.js";
 
 // "I will not fail" and "I will avoid a crash" predict nothing bad.
 const REVERSERS = new Set(
-  "not never no barely hardly avoid prevent without against recover".split(" "),
+  `not never no barely hardly unlikely avoid avoiding prevent preventing protect cure without
+  against recover`.split(/\s+/),
 );
 const CLAUSE_JOINERS = new Set("and but so because since if when or then now that".split(" "));
 
@@ -29,9 +30,12 @@ function isNext(lookahead, words, at) {
 
 function walkGap(gap, branch, words, at, ends) {
   const furthest = Math.min(at + gap.most, words.length);
+  const { byWord, others, finished } = branch.branches ?? growBranches(branch);
+  const needsWord = others.length === 0 && finished.length === 0;
   for (let next = at; next <= furthest; next += 1) {
-    walk(branch, words, next, ends);
-    if (gap.stopsAtReverser && REVERSERS.has(words[next]?.word)) return;
+    const word = words[next]?.word;
+    if (!needsWord || byWord.has(word)) walk(branch, words, next, ends);
+    if (gap.stopsAtReverser && REVERSERS.has(word)) return;
   }
 }
 

@@ -30,6 +30,7 @@ const IRREGULAR = {
   "one's": "one is",
   "life's": "life is",
   "day's": "day is",
+  "streak's": "streak is",
   cant: "can not",
   cannot: "can not",
   wont: "will not",
@@ -58,6 +59,17 @@ const IRREGULAR = {
   definately: "definitely",
   allways: "always",
   ok: "okay",
+  aswell: "as well",
+  alot: "a lot",
+  becuase: "because",
+  becasue: "because",
+  beacuse: "because",
+  tho: "though",
+  rly: "really",
+  kinda: "kind of",
+  nothin: "nothing",
+  goin: "going",
+  ur: "your",
 };
 
 /** Typed forms and the plain words that the patterns are written in. */

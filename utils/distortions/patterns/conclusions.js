@@ -4,42 +4,63 @@ export const CONCLUSIONS = {
     // Mind reading
     `(must | probably | will | going to | secretly) [<surely>] <thinks>
       !(about | twice | it over | ... <admired>)`,
-    "<others> [<surely>] <thinks> [that] (i | my | me | less | badly) !(... <admired>)",
     "(thinks | think) [that] i am [<very>] [<a>] (<flawed> | <label>) !at",
     `(must | probably | secretly | obviously | clearly | will | going to) [be] [<very> | all]
       <rejects>`,
     "(must | probably | obviously | clearly) [just] [do | does | did] not [<very> | even] <values>",
-    `(hate | hates | resents | despises | dislikes | judging | avoiding | ignoring | laughing at
-      | sick of) me`,
     "<nobody> ~ <values> (me | about me | to (be | talk | date | hang))",
-    `<others> (is | are) [<very> | all] <rejects> [in | on | to | by | with] me
+    `<others> (is | are) [<very> | all] [getting] <rejects> [in | on | to | by | with] me
       | (talking | whispering | gossiping) about me`,
     `<others> (find | finds) me [<very>] <flawed> | out of pity
       | (just | only) (pretending | tolerate | tolerates | (put | puts) up with me)`,
     "i am [<very>] (annoying | boring | bothering) (<others> | him | her | them)",
-    "behind my back | out to get me",
+    "behind my back | out to get me | (has | have) it (in | out) for me",
+    `<others> ~ (can | could | will | going to) [all] (tell | see | notice)
+      (that i | i | how | through) !(~ (<good> | love))`,
+    `<others> (wants | want | is trying | are trying) to
+      (get rid of | fire | leave | dump | replace) me`,
+    `<others> [<surely>] (wish | wishes) (i | they had never)
+      | <others> [is | has | have] lost interest`,
     // Fortune telling
     `(will [<surely>] never | never going to | would [<surely>] never)
-      !(forget | know | give up | stop *ing)`,
+      !(<promise> | know)`,
     `(not (think | believe) | doubt) ... (will | going to) ever
       | do not think ~ will ~ (<good> | <values> | get | make it | be able)`,
     "(<nobody> | nothing | no _) (will | is [ever] going to | would [ever])",
     "<iBet> ... <will> ~ <misfortune>",
     "<will> [<surely>] (end up | wind up)",
     "(am | is | are) (doomed | bound to (fail | go wrong))",
-    "(there is) no (way | chance) ~ (will | can | going to)",
+    "no (way | chance) [that] (i | we | he | she | they | it | this) (will | can | am | is | are)",
     "only a matter of time ... (<misfortune> | <calamity>)",
   ],
   hints: [
+    `(hate | hates | resents | despises | dislikes | judging | avoiding | ignoring | laughing at
+      | sick of) me`,
+    "<others> [<surely>] <thinks> [that] (i | my | me | less | badly) !(... <admired>)",
     "<will> ~ (call | see | treat) me as | never will | will not ever",
     "(<iFear> | i (think | guess | bet)) ~ <will> ~~ (<misfortune> | <calamity> | <blundered>)",
     "<will> ~ (cause | turn out | go wrong | be unable) !(~ <good>)",
+    "<others> would [<surely>] [be] (<rejects> | <thinks> !(... <admired>))",
+    `<others> [is | are | was | were] (probably | must) [<very>]
+      [be | have | feel | feeling | got] ~
+      (not (<values> | <thinks> | happy | find) | wish | wishes | wished | mad | angry | upset
+        | unhappy | annoyed | find me | <rejects>)`,
+    `(<iBet> | i think | probably | must be) [it is | that is] because (<others> | of my)`,
+    "i [just] bet ... (it is because | <drawback> | <calamity>)",
+    "<others> ~ <rejects> ~ (me | my) | <nobody> ~ <thinks>",
+    "<will> ~~ (<calamity> | <bad> | <flawed>)",
+    `(i am sure | i know) ~ (<rejects> | <thinks> | i (failed | messed up | blew it))
+      !(... <admired>)`,
+    `i doubt ~ (will | can) | none ~~ <will> | all i will ever | i can never
+      | i am never !going *ing`,
+    "i (might | may) ~ (<misfortune> | <calamity>) | i am getting (fired | dumped | sacked)",
     "must have thought !(... <admired>)",
     "<others> (only | just) ~ (nice | friends | talk | talks | stay | stays) ~ me because",
     "<will> ~ (<misfortune> | <calamity>)",
     `will (probably | [most] likely)
-      !(... (<good> | <improve> | love | like | enjoy | able | understand | better))`,
-    "probably (will | going to) !(~ (<good> | <improve> | love | like | enjoy))",
+      !(be | get | have | ... (<good> | <improve> | love | like | enjoy | able | understand
+        | better))`,
+    "probably (will | going to) !(not mind | ~ (<good> | <improve> | love | like | enjoy))",
     `(i [just] bet | i can [just] tell) ...
       (will not | not <values> | never | <rejects> | <misfortune>)`,
     "i just know ... <will> | with my luck",
@@ -49,11 +70,12 @@ export const CONCLUSIONS = {
       (not <values> | never | <rejects> | <thinks> | <misfortune>) !(... <admired>)`,
     "(<iBet> | <iFear> | i think) ... <will> ~~ (<misfortune> | <calamity>)",
     `(will not | not going to) (afford | be able | ever | have enough | want | like | make it
-      | work [out] $ | pass | win | succeed | cope | do well | last <a>
-      | get (the | better | in | through | any | hired) | believe me | forgive | understand
-      | change | matter)`,
+      | work [out] ($ | this time | for me) | pass | win | succeed | cope | do well | last <a>
+      | get (the | to | better | in | through | any | hired) | believe me | forgive | understand
+      | change | matter | help | go (away | well) | graduate | stick | fit in | be (any | good)
+      | (pick | choose | hire | accept | invite | call | take) me | happen $ | (end | stop) $)`,
     "because (he | she | they) (<rejects> | <thinks> | (do | does) not <values>)",
-    "<others> (do | does) not [<very> | even] <values> (me | about me | to ~ (me | with me))",
+    "(do | does) not [<very> | even] (<values> | find) (me | about me | to ~ me)",
     "i (think | guess | feel like) <others> ~ (<rejects> | not <values>)",
     `(will | going to) always be !(there | ~ <good>)
       | <will> (be | stay) !(~ (<good> | <a>)) ~ <forever>`,

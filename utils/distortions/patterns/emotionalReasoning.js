@@ -4,12 +4,16 @@ export const EMOTIONAL_REASONING = {
     // A feeling offered as proof
     `<iFeel> ... (so | therefore | then) ~
       (must | (has | have) to be | obviously | clearly | probably)`,
-    `<iFeel> ... (and | ^) (i | it | something | there | they | he | she)
+    `<iFeel> ... (and | ^) (<pronoun> | this | that | something | there)
       (must | has to be | have to be)`,
     "<iFeel> ... ^ something (<bad> | is wrong)",
     "<iFeel> ... ((which | that | it | this) [must] (means | mean | proves | shows) | therefore)",
-    `<iFeel> ... so (i am | it is | that is | this is | there is | i will | it will | something)
-      !(going | *ing | <improve> | time)`,
+    `<iFeel> ... so (i am | (it | that | this | there | he | she) is | they are | something
+      | i know)
+      !(going | *ing | <improve> | time | i need | <pleased>)`,
+    `<iFeel> ... so ~ (is | are | <will>) ~ (<misfortune> | <calamity> | impossible | dangerous
+      | true)`,
+    "<iFeel> ... (that is how i know | so (<nobody> | nothing | <everyone>))",
     `(because | since | if) <iFeel> ...
       (must | means | it is true | has to be | i am [<very>] (<a> | <flawed>))`,
     "(must | know | is true | is real) ... because (<iFeel> | of how i feel)",
@@ -18,12 +22,14 @@ export const EMOTIONAL_REASONING = {
       (tells | tell | is telling | says | means | proves)`,
     "i can [just] feel it $ | (it | this) [just] feels (true | hopeless | impossible)",
     "i (have | get | have got) (a | this) [_] feeling ... (<misfortune> | <calamity> | not)",
+    "(a | this) (<bad> | sinking | gut) feeling | feel it in my (bones | gut)",
     // An urge taken as an order
     "<iFeel> ... so i [<very>] (need | have to | deserve | can not)",
     `(urge | urges | craving | cravings) ... (so | means | must mean) i [<very>]
       (need | have to | must | can not | will not)`,
     `<iFeel> (like | as if | as though) i ~
-      (can not (cope | stop | resist | go on) | need it | have to | will (die | explode | never))`,
+      (can not (cope | stop | resist | go on) | can not (live | function | relax) | need it
+        | have to | will (die | explode | never))`,
   ],
   hints: [
     {
@@ -31,6 +37,11 @@ export const EMOTIONAL_REASONING = {
       after: "feeling",
     },
     `i [<very>] feel [<very>] [like] [such] [<a>] [<utter>]
-      (<label> | worthless | useless | hopeless | unlovable | stupid)`,
+      (<label> | worthless | useless | hopeless | unlovable | stupid | ugly | fat | inadequate
+      | <bad> (person | <carer>))`,
+    `(i [<very>] feel | it [<very>] feels) (like | as if | as though)
+      (<selfCriticism> | i am not _ enough | <nobody> | nothing
+        | <others> ~ (<rejects> | not <values>)
+      | ~ <will> ~ (<misfortune> | <calamity> | never | <forever>))`,
   ],
 };

@@ -11,7 +11,7 @@ import { SHOULD_RULES } from "./shouldRules.js";
 /**
  * Each code has up to three lists, from the hardest to silence to the easiest:
  * `phrases` count unless their own sentence negates or balances them,
- * `shapes` also give way to balance in the next sentence,
+ * `shapes` also give way to balance or coping that follows them,
  * `hints` also give way to any hopeful wording nearby.
  */
 export const PATTERNS = {

@@ -5,27 +5,35 @@ export const LABELLING = {
     { pattern: "<badAtRole>", notAfter: "blame" },
     "(i was | am i) (so | too | such <a> | just) <flawed>",
     "^ (what | such) <a> [<utter> | <flawed>] (<label> | <flawed> _)",
-    `(he | she | they | you | <someone>) (is | are) [<very>] [<a> | all] [<utter> | <flawed>]
+    `(<others> | you) (is | are) [<very>] [<a> | all | a bunch of] [<utter> | <flawed>]
       <label>`,
     `(he | she | they | you | <someone>) (is | are) [<very>] [<very>]
-      (useless | worthless | pathetic | stupid | selfish | incompetent | evil)`,
+      (useless | worthless | pathetic | stupid | selfish | incompetent | evil | lazy | toxic)`,
     `(he | she | <someone>) is [<very>] <a> (<bad> | <flawed>)
       (person | human | man | woman | <carer>)`,
     `i am [just] (the | that) (kind | type | sort) of _ (who | that) ~
       (quits | never | can not | gives | <misfortune>)`,
     "^ (stupid | idiot | loser | pathetic | useless | worthless | weak) (me | stupid | $)",
-    "i am (just | only | nothing but) an addict",
+    "i am (just | only | nothing but) (an addict | an alcoholic | a drunk)",
+    "(only | and still) <a> [<utter> | <flawed>] (loser | idiot | moron | fool | failure | nobody)",
+    "i am [just] (one | the kind | the type | the sort) of ~ (<label> | <flawed>)",
     {
       pattern: "(i feel like | i was | am i) [such] <a> [<utter>] <label>",
       notAfter: "othersOpinion",
     },
     "i have (no | zero) <virtue>",
     "i [<very>] suck $",
-    "i am nothing $",
+    "i am nothing $ | what (kind | sort) of (<label> | <flawed>)",
     "something [is] [<very> | seriously] wrong with me",
   ],
   hints: [
-    { pattern: "i am such <a> _ [_] $", after: "oneSetback", notAfter: "blame" },
+    // Words that no list holds, known by the frame around them
+    {
+      pattern: `(i am [just] such | i am nothing but | (that | which | this) [just] makes me) <a>
+        !(~ (<good> | <pleased> | better | stronger | fan | lot | little | bit)) _ [_] $`,
+      notAfter: "blame",
+    },
+    "i am <a> (total | complete | utter | absolute) !(~ (<good> | beginner | fan)) _",
     "i am [<very>] (not | never) (good | smart | strong | pretty) enough",
   ],
 };

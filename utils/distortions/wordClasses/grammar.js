@@ -6,9 +6,11 @@ export const GRAMMAR = {
   everyone: "everyone | everybody | every one",
   nobody: "nobody | no one | none of (them | my _)",
   anyone: "anyone | anybody | any one",
+  people: "people | others | men | women | girls | guys | boys | humans | adults",
+  them: "<others> | him | her | them | us",
+  but: "but | however | except | yet",
 
-  others: `he | she | they | people | others | <everyone> [else] | women | men
-    | girls | guys | <someone>`,
+  others: "he | she | they | <people> | <everyone> [else] | <someone>",
   someone: `(my | our | the | his | her | their) [_] <companion>`,
   companion: `friend | friends | family | parent | parents | mum | mom | mother | dad
     | father | wife | husband | partner | spouse | girlfriend | boyfriend | fiance
@@ -19,7 +21,9 @@ export const GRAMMAR = {
     | team | teammates | employee | employees | client | clients | customer | customers
     | patient | patients | student | students | teacher | teachers | classmates
     | neighbor | neighbors | neighbour | neighbours | roommate | flatmate | therapist
-    | doctor | sponsor | dog | dogs | cat | cats | pet | pets`,
+    | doctor | sponsor | professor | coach | supervisor | counselor | counsellor | mates
+    | relatives | peers | crush | bf | gf | niece | nephew | grandkids | audience | dog | dogs
+    | cat | cats | pet | pets`,
   carer: `parent | mother | mom | mum | father | dad | wife | husband | partner | spouse
     | girlfriend | boyfriend | son | daughter | child | brother | sister | sibling
     | grandson | granddaughter | friend | teacher | boss | leader | owner | caretaker
@@ -28,22 +32,27 @@ export const GRAMMAR = {
   very: `so | such | very | really | just | too | simply | pretty | truly | totally
     | completely | absolutely | utterly | extremely | incredibly | clearly | obviously
     | definitely | probably | basically | literally | officially | honestly | actually
-    | fucking | freaking | bloody | damn | nothing but | kind of | still | also`,
+    | fucking | freaking | bloody | damn | nothing but | kind of | still | also | seriously
+    | genuinely | fundamentally | inherently | apparently | forever | now`,
   utter: `total | complete | absolute | utter | massive | huge | big | real | abject
     | fucking | freaking | bloody | damn | giant | colossal`,
+  constantly: "always | constantly | continually | invariably | forever | keep | keeps",
   wholly: "totally | completely | entirely | utterly | absolutely | all",
 
-  iAm: `i [<very>] (am | must be | have become | have always been | will always be)
-    | ^ am | makes me`,
+  iAm: `i [<very>] (am | must be | have become | have always been | will always be
+      | was born | have turned into | must just be | will never be anything but)
+    | ^ am | makes me | myself for being`,
   will: `will
     | (am | is | are) [<surely> | always]
       (going | bound | doomed | destined | sure | likely | about) to`,
   surely: `probably | definitely | certainly | surely | obviously | clearly | inevitably
-    | undoubtedly | [most] likely | just | all | eventually | soon | only`,
+    | undoubtedly | [most] likely | just | all | eventually | soon | only | automatically
+    | still | also | now | really`,
   iBet: `i [just | can] bet | i (just | already) know | i know | i can [just] tell
     | i am [pretty | so | quite | almost] (sure | certain | convinced | positive)
     | no doubt | i guarantee | with my luck | knowing (me | my luck)`,
-  iFear: `i [am] (worry | worried | afraid | scared | terrified | fear) | what if`,
+  iFear: `i [am] [<very> | always | often] (worry | worried | afraid | scared | terrified | fear)
+    | what if | i (have | get | have got) (a | this | the) [_] feeling`,
   thatIsBecause:
     "(it | this | that) (is | was | must [be] | has to be) [<very> | all] [all] because",
   someday: "one day | someday | some day | one of these days | sooner or later | eventually",
@@ -51,7 +60,14 @@ export const GRAMMAR = {
     | for the rest of (my | his | her | their | our) (life | lives | days) | for life
     | my (whole | entire) life | (until | till) i die`,
   iFeel: `i [<very> | always] (feel | felt | am feeling | keep feeling) | ^ (feel | feeling)
-    | (it | this | that) [<very>] (feels | felt)
+    | (it | this | that | urge | craving) [<very>] (feels | felt)
     | i (have | get | have got) (a | this) [_] feeling | i (do not | never) feel
-    | i am [<very>] (anxious | scared | afraid | nervous | worried | terrified | guilty | ashamed | jealous | angry | overwhelmed | panicking)`,
+    | i am [<very> | this] <upset> | my (heart | chest | stomach) is (racing | pounding | tight)
+    | i (want | crave | need) (it | one) (this | so) (badly | bad | much)`,
+  upset: `anxious | scared | afraid | nervous | worried | terrified | guilty | ashamed | jealous
+    | angry | overwhelmed | panicking | frightened | embarrassed | depressed | uneasy | panicky`,
+  // Marks something as having happened once.
+  once: `yesterday | today | tonight | this (morning | week | weekend) | the other day | recently
+    | last (night | week | weekend | time | month | year) | (my | the | our) last | once
+    | one (of | time) | did not | could not`,
 };

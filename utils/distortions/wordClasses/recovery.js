@@ -14,7 +14,20 @@ export const RECOVERY = {
     | take (care | steps | precautions | a (class | break | walk) | lessons | classes)
     | be (more | prepared | ready | kind | kinder | patient | proud | grateful | thankful)
     | look up | make (an effort | time | a plan | it up | up for | the (most | best))
-    | pay [more] attention`,
+    | pay [more] attention | educate | exercise | volunteer | strive | aim | consider | reassure
+    | celebrate | breathe | relax | rest | offer | speak (to | with)
+    | make (a point | changes | amends)
+    | let (him | her | them) know | put in | give it | take (my time | the time | time | it slow)`,
+  indulge: `drink | smoke | vape | gamble | bet | binge | relapse | give (up | in) | carry on
+    | finish | eat (whatever | more | the rest) | (murder | use) a
+    | keep (drinking | smoking | eating | using | gambling | scrolling)`,
+  // After "I will never", these make a promise and not a forecast.
+  promise: `[ever] (drink | smoke | vape | gamble | bet | binge | relapse | touch | use
+    | go back | give (up | in) | let | forget | hurt | lie | cheat | do (that | this | drugs)
+    | take _ for granted
+    | (have | buy | pick up) another (drink | cigarette | smoke | bet | pack | bottle)
+    | make (that | the same) mistake | stop (trying | loving | learning | looking | fighting))`,
+  pleased: "<thankful> | happy | pleased | excited | content | satisfied | determined | optimistic",
   thankful:
     "glad | grateful | thankful | proud | lucky | fortunate | blessed | hopeful | confident",
 };

@@ -1,12 +1,16 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import Gate from "../components/shell/Gate";
 import Button from "../components/ui/Button";
 import Page from "../components/ui/Page";
 import LockProvider from "../context/Lock";
 import SessionProvider, { useSession } from "../context/Session";
+
+SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
   return (
@@ -17,11 +21,14 @@ export default function RootLayout() {
   );
 }
 
-// The splash screen stays until the navigator is drawn.
 function WhenOpened() {
   const { stage } = useSession();
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold });
-  if (stage === "opening" || !(fontsLoaded || fontError)) return null;
+  const ready = stage !== "opening" && Boolean(fontsLoaded || fontError);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  if (!ready) return null;
   return (
     <LockProvider>
       <Gate />
@@ -31,6 +38,7 @@ function WhenOpened() {
 
 // The error's own message is not shown, as it could hold the user's text.
 export function ErrorBoundary({ retry }) {
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <Page
       title="Something went wrong"

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState } from "react";
-import { onBackground, onResume, stopAll } from "../services/appState";
+import { onBackground, onLeave, onResume, stopAll } from "../services/appState";
 import { hideFromAppSwitcher } from "../services/screenPrivacy";
 import { locksOnReturn } from "../utils/lock";
 import { useSession } from "./Session";
@@ -20,10 +20,8 @@ export default function LockProvider({ children }) {
     if (!lockEnabled) return;
     let leftAt = null;
     return stopAll([
-      onBackground(() => {
-        leftAt ??= Date.now();
-        setCovered(true);
-      }),
+      onLeave(() => setCovered(true)),
+      onBackground(() => (leftAt ??= Date.now())),
       onResume(() => {
         if (leftAt !== null && locksOnReturn(leftAt, Date.now())) setLocked(true);
         leftAt = null;

@@ -3,6 +3,7 @@ import { createContext, useCallback, useContext, useEffect, useState } from "rea
 import { onResume } from "../services/appState";
 import { removeStaleExports } from "../services/exporting";
 import { openOrCreateDatabase, startUp } from "../services/startup";
+import { followTimeZone } from "../services/timeZone";
 import { isWipeMarked } from "../services/vault";
 import { wipeEverything } from "../services/wipe";
 import { changeSettings, readSettings } from "../storage/settings";
@@ -30,7 +31,10 @@ export default function SessionProvider({ children }) {
 
   useEffect(() => {
     launch().then(setState);
-    return onResume(() => removeStaleExports().catch(() => {}));
+    // Both are tried again at the next return.
+    const catchUp = () => Promise.allSettled([followTimeZone(), removeStaleExports()]);
+    catchUp();
+    return onResume(catchUp);
   }, []);
 
   useEffect(() => {

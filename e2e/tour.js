@@ -10,11 +10,7 @@ export async function tourEveryScreen(app, atScreen) {
   }
 
   await stop("first-run", "It stays on this device");
-  await app.press("Set a PIN");
-  await app.type("New PIN", "0042");
-  await app.type("The same PIN again", "0042");
-  await stop("new-pin", "Choose a PIN");
-  await app.press("Save PIN");
+  await app.choosePin("0042", () => stop("new-pin", "Choose a PIN"));
   await stop("home-empty", "Add your first behaviour");
   await app.openTab("Thoughts");
   await stop("thoughts-empty", "Thoughts you log during urges appear here");
@@ -65,7 +61,7 @@ export async function tourEveryScreen(app, atScreen) {
   await app.press("Cancel");
 
   await app.openTab("Home");
-  await app.press("Late snacks: history and goal");
+  await app.press(/Late snacks\s*History and goal/);
   await stop("history", "Intensity");
   await app.press(/^Goals/);
   await stop("goals", "Slips and setbacks by week");
@@ -85,6 +81,14 @@ export async function tourEveryScreen(app, atScreen) {
   await app.press(/^Export as JSON/);
   await stop("export", "The file is not encrypted");
 
+  await app.press("Back");
+  await app.press("Change PIN");
+  await stop("change-pin", "Current PIN");
+
   await app.page.reload();
   await stop("lock", "Enter your PIN");
+  // Without its stored data readable, the app shows the last of its screens.
+  await app.page.addInitScript(() => (crypto.subtle.decrypt = () => Promise.reject(new Error())));
+  await app.page.reload();
+  await stop("cannot-open", "Your data could not be unlocked");
 }

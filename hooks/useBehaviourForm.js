@@ -40,10 +40,11 @@ export default function useBehaviourForm(source) {
     const customTriggers = isBlank(newTrigger)
       ? fields.customTriggers
       : withTypedTrigger(fields.customTriggers, newTrigger);
+    const now = Date.now();
     return saveBehaviour(
       db,
-      { ...fields, customTriggers, ...changes },
-      { lastSetbackAt: knowsLastSetback ? lastSetbackAt : undefined, now: Date.now() },
+      { ...fields, customTriggers, ...(isNew && { createdAt: now }), ...changes },
+      { lastSetbackAt: knowsLastSetback ? lastSetbackAt : undefined, now },
     );
   }
 

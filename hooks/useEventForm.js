@@ -6,6 +6,7 @@ import { newEvent } from "../utils/events";
 import { isBlank } from "../utils/text";
 import { goBack, goHome } from "./navigation";
 import useForm from "./useForm";
+import useOnResume from "./useOnResume";
 import useQuery from "./useQuery";
 
 export async function loadNewEvent(db, behaviourId, now) {
@@ -31,6 +32,9 @@ export default function useEventForm(source) {
 
   // The thought can be deleted from its own screen while this form stays open.
   const stored = useQuery(async () => (isNew ? null : readEvent(db, event.id))).data ?? event;
+
+  // A form left open and untouched is for what is happening now, not for when it was opened.
+  useOnResume(() => isNew && form.restartWith({ occurredAt: Date.now() }));
 
   function store() {
     const { text, note, ...fields } = form.values;

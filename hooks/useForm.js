@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDatabase } from "../context/Session";
-import { onBackground } from "../services/appState";
+import { onLeave, stopAll } from "../services/appState";
 import { confirmByTouch } from "../services/haptics";
 import { dropDraft, keepDraft, readDraftContents } from "../storage/drafts";
 import { newId } from "../utils/ids";
@@ -21,7 +21,7 @@ export function useFormSource(load, id, draftId) {
 
 /**
  * A form's values, errors and leaving. `name` is its route and `subjectId` that route's `id`.
- * Unsaved changes are stored as a draft when the app goes to the background.
+ * Unsaved changes are stored as a draft when the user leaves the app.
  */
 export default function useForm({ name, subjectId = null, initial, source: { draft, now } }) {
   const db = useDatabase();
@@ -38,10 +38,11 @@ export default function useForm({ name, subjectId = null, initial, source: { dra
   const keepIfChanged = useEffectEvent(() => {
     if (!changed || finished.current) return;
     hasDraft.current = true;
-    // Nobody is looking, and the form itself still holds the text.
+    // Nobody is looking, so there is nowhere to show a failure.
     keepDraft(db, { id: draftId, form: name, subjectId, contents: values }).catch(() => {});
   });
-  useEffect(() => onBackground(() => keepIfChanged()), []);
+  // Also on unmounting, since a link or a browser's Back button closes a form without asking.
+  useEffect(() => stopAll([onLeave(() => keepIfChanged()), () => keepIfChanged()]), []);
 
   async function forgetDraft() {
     // A draft that stays is only offered again, and saving it twice saves one record.
@@ -76,6 +77,12 @@ export default function useForm({ name, subjectId = null, initial, source: { dra
     values,
     set,
     submit,
+    /** Changes where the form starts from, unless the user has already begun. */
+    restartWith(changes) {
+      if (changed) return;
+      setSaved({ ...saved, ...changes });
+      set(changes);
+    },
     bind: (key) => ({
       value: values[key],
       error: action.errors[key],

@@ -4,13 +4,15 @@ import { dayOf, MINUTE, startOfDay } from "../utils/time";
 
 function onAppState(wanted, listener) {
   const subscription = AppState.addEventListener("change", (state) => {
-    if (state === wanted) listener();
+    if (wanted.includes(state)) listener();
   });
   return () => subscription.remove();
 }
 
-export const onResume = (listener) => onAppState("active", listener);
-export const onBackground = (listener) => onAppState("background", listener);
+export const onResume = (listener) => onAppState(["active"], listener);
+export const onBackground = (listener) => onAppState(["background"], listener);
+// iOS is only "inactive" while the app switcher is open.
+export const onLeave = (listener) => onAppState(["inactive", "background"], listener);
 export const isInBackground = () => AppState.currentState === "background";
 
 export function onNewDay(listener) {

@@ -29,8 +29,14 @@ export async function enrolBiometrics() {
   });
   if (!success) return false;
   await forgetBiometrics();
-  await SecureStore.setItemAsync(ITEM, "enrolled", ITEM_OPTIONS);
-  return true;
+  try {
+    await SecureStore.setItemAsync(ITEM, "enrolled", ITEM_OPTIONS);
+    return true;
+  } catch (error) {
+    // Android asks once more to write the item.
+    if (/cancel/i.test(error.message)) return false;
+    throw error;
+  }
 }
 
 /** "success", "cancel", "unavailable", or "changed" if the enrolled biometrics are not the same. */

@@ -4,6 +4,7 @@
 import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { get, promisifyRequest } from "idb-keyval";
 import { OpenError } from "../storage/database";
+import { decodeUtf8, encodeUtf8 } from "../utils/text";
 import { changeDurably, seal, store, unseal } from "./sealedStore";
 
 export const IMAGE = "image";
@@ -44,7 +45,7 @@ async function loadStored(key) {
   }
   await memory.execAsync("PRAGMA foreign_keys = ON");
   for (const write of writes) {
-    for (const [source, params] of JSON.parse(new TextDecoder().decode(write))) {
+    for (const [source, params] of JSON.parse(decodeUtf8(write))) {
       await memory.runAsync(source, params);
     }
   }
@@ -68,7 +69,7 @@ export async function openSealedConnection(key) {
   }
 
   async function storeStatements() {
-    const sealed = await seal(key, new TextEncoder().encode(JSON.stringify(statements)));
+    const sealed = await seal(key, encodeUtf8(JSON.stringify(statements)));
     await changeDurably((values) => values.put(sealed, writeCount));
     writeCount++;
   }
@@ -85,6 +86,8 @@ export async function openSealedConnection(key) {
   }
 
   return {
+    // A blob comes back from the worker with a copy of SQLite's whole memory.
+    slowAtBlobs: true,
     execAsync(source) {
       if (source === "COMMIT") return commit();
       statements = source.startsWith("BEGIN") ? [] : null;

@@ -4,13 +4,18 @@ import { removePickedCopies } from "./filePicker";
 import { claimStorage, connectToDatabase, databaseExists, isWipeMarked } from "./vault";
 import { wipeEverything } from "./wipe";
 
+// Android can draw the app afresh while JavaScript, and so this connection, lives on.
+let lastOpened = null;
+
 export async function openOrCreateDatabase() {
   if (await isWipeMarked()) throw new Error("A wipe is not finished");
-  return openDatabase(await connectToDatabase());
+  lastOpened = await openDatabase(await connectToDatabase());
+  return lastOpened;
 }
 
 /** Finishes what the last run left undone, then opens the database. Null means there is none. */
 export async function startUp() {
+  await lastOpened?.close();
   await claimStorage();
   if (await isWipeMarked()) await wipeEverything(null);
   // A leftover that will not go must not keep anyone from their data; the next launch tries again.

@@ -1,6 +1,8 @@
 import { createQueue } from "../utils/pacing.js";
 import { MIGRATIONS } from "./migrations.js";
 
+export const CACHE_KB = 2000;
+
 /** Why stored data cannot be opened: "key", "newer", "noCipher" or "otherTab". */
 export class OpenError extends Error {
   constructor(reason) {
@@ -22,6 +24,7 @@ export async function openDatabase(sql, migrations = MIGRATIONS) {
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
       PRAGMA secure_delete = ON;
+      PRAGMA cache_size = -${CACHE_KB};
       PRAGMA foreign_keys = ON;`);
     if (version < migrations.length) {
       const steps = migrations.slice(version).join(";");

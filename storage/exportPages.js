@@ -1,13 +1,14 @@
 // Reads a kind's records for the export as pages of JSON lines, in order of time and then id.
-import { RECORD_SEPARATOR } from "../utils/exportFormat.js";
+import { LINE_FEED, RECORD_SEPARATOR } from "../utils/exportFormat.js";
 import { RECORDS } from "../utils/records.js";
+import { decodeUtf8, encodeUtf8 } from "../utils/text.js";
 import { selectProgress } from "./goals.js";
-import { RECORD_JSON, selectRecords, STORED_FIELDS } from "./rows.js";
+import { RECORD_JSON, selectRecords, selectUtf8, STORED_FIELDS } from "./rows.js";
 
-const PAGE_ROWS = 400;
-const PAGE_BYTES = 128 * 1024;
+const PAGE_ROWS = 1000;
+const PAGE_BYTES = 256 * 1024;
 
-/** Returns a function that gives the next page as `{ text, count }`, or null after the last. */
+/** Returns a function that gives the next page as `{ bytes, count }`, or null after the last. */
 export function pageReader(sql, kind, now) {
   return kind === "goals" ? goalPageReader(sql, now) : rowPageReader(sql, kind);
 }
@@ -20,7 +21,7 @@ function rowPageReader(sql, kind) {
     .map((key) => `ifnull(octet_length(${key}), 0)`);
   const measure = `SELECT count(*) AS count, total(bytes) AS bytes
     FROM (SELECT ${[0, ...textBytes].join(" + ")} AS bytes ${nextRows})`;
-  const read = `SELECT group_concat(json, '${RECORD_SEPARATOR}') AS text
+  const read = `SELECT group_concat(json, '${RECORD_SEPARATOR}')
     FROM (SELECT ${RECORD_JSON[kind]} AS json ${nextRows})`;
   let after = [-1, ""];
   let rows = PAGE_ROWS;
@@ -37,10 +38,10 @@ function rowPageReader(sql, kind) {
       rows = Math.max(1, Math.min(rowsThatFit, PAGE_ROWS));
     } while (tooBig);
 
-    const { text } = await sql.getFirstAsync(read, [...after, page.count]);
-    const last = JSON.parse(text.slice(text.lastIndexOf("\n") + 1));
+    const bytes = await selectUtf8(sql, read, [...after, page.count]);
+    const last = JSON.parse(decodeUtf8(bytes.subarray(bytes.lastIndexOf(LINE_FEED) + 1)));
     after = [last[time], last.id];
-    return { text, count: page.count };
+    return { bytes, count: page.count };
   };
 }
 
@@ -55,6 +56,6 @@ function goalPageReader(sql, now) {
       if (goal.state !== "ended") goal.state = (await selectProgress(sql, goal, now)).state;
     }
     const text = goals.map((goal) => JSON.stringify(goal)).join(RECORD_SEPARATOR);
-    return { text, count: goals.length };
+    return { bytes: encodeUtf8(text), count: goals.length };
   };
 }

@@ -5,15 +5,16 @@ import {
   FILE_CLOSING,
   fileOpening,
   FIRST_RECORD_PREFIX,
+  LINE_FEED,
   RECORD_SEPARATOR,
 } from "../utils/exportFormat.js";
 import { createPacer } from "../utils/pacing.js";
 import { RECORD_KINDS } from "../utils/records.js";
+import { decodeUtf8, encodeUtf8 } from "../utils/text.js";
 import { pageReader } from "./exportPages.js";
 import { selectCounts, totalOf } from "./exportSummary.js";
 
 const CHECK_CHUNK_BYTES = 128 * 1024;
-const LINE_FEED = 10;
 const WRITING_SHARE = 0.9;
 
 /**
@@ -34,16 +35,15 @@ export async function writeExport(db, file, { now, signal, onProgress = () => {}
 }
 
 async function writeRecords(sql, file, now, step) {
-  const encoder = new TextEncoder();
   const counts = await selectCounts(sql);
   const sections = [];
   let bytes = 0;
   let recordsDone = 0;
-  async function append(text) {
-    const encoded = encoder.encode(text);
-    await file.append(encoded);
-    bytes += encoded.length;
+  async function appendBytes(chunk) {
+    await file.append(chunk);
+    bytes += chunk.length;
   }
+  const append = (text) => appendBytes(encodeUtf8(text));
 
   await append(fileOpening(now));
   for (const kind of RECORD_KINDS) {
@@ -52,7 +52,7 @@ async function writeRecords(sql, file, now, step) {
     const nextPage = pageReader(sql, kind, now);
     for (let page = await nextPage(); page; page = await nextPage()) {
       await append(bytes === start ? FIRST_RECORD_PREFIX : RECORD_SEPARATOR);
-      await append(page.text);
+      await appendBytes(page.bytes);
       recordsDone += page.count;
       await step((WRITING_SHARE * recordsDone) / totalOf(counts));
     }
@@ -80,5 +80,5 @@ async function readsBackWhole(file, { bytes, sections }, step) {
     if (lines !== count) return false;
   }
   const ending = await file.read(bytes - FILE_CLOSING.length, FILE_CLOSING.length);
-  return new TextDecoder().decode(ending) === FILE_CLOSING;
+  return decodeUtf8(ending) === FILE_CLOSING;
 }

@@ -36,5 +36,7 @@ export async function requirePin(db, pin, now) {
 /** Stores the shorter wait after the clock was set back, so that it counts down. */
 export async function correctWait(db, settings, now) {
   const lockUntil = waitEnd(settings, now);
-  if (lockUntil !== settings.lockUntil) await changeSettings(db, { lockUntil });
+  if (lockUntil === settings.lockUntil) return;
+  const query = "UPDATE settings SET lockUntil = min(lockUntil, ?) WHERE failedAttempts = ?";
+  await db.write((sql) => sql.runAsync(query, [lockUntil, settings.failedAttempts]));
 }

@@ -1,8 +1,9 @@
 import { createPacer } from "../utils/pacing.js";
 import { RECORD_KINDS } from "../utils/records.js";
+import { CACHE_KB } from "./database.js";
 import { dropOrphanedDrafts } from "./drafts.js";
 import { totalOf } from "./exportSummary.js";
-import { putRecords, selectValue } from "./rows.js";
+import { putRecords } from "./rows.js";
 
 const ROWS_PER_INSERT = 500;
 const RESTORE_CACHE_KB = 64 * 1024;
@@ -12,7 +13,6 @@ export function replaceRecords(db, { records, counts }, { signal, onProgress = (
   const pace = createPacer(signal);
   return db.write(async (sql) => {
     // Pages that fall out of the cache are encrypted, written and read again many times over.
-    const usualCache = await selectValue(sql, "SELECT cache_size FROM pragma_cache_size");
     await sql.execAsync(`PRAGMA cache_size = -${RESTORE_CACHE_KB}`);
     try {
       for (const kind of [...RECORD_KINDS].reverse()) await sql.runAsync(`DELETE FROM ${kind}`);
@@ -29,7 +29,7 @@ export function replaceRecords(db, { records, counts }, { signal, onProgress = (
       await dropOrphanedDrafts(sql);
       await pace();
     } finally {
-      await sql.execAsync(`PRAGMA cache_size = ${usualCache}`);
+      await sql.execAsync(`PRAGMA cache_size = -${CACHE_KB}`);
     }
   });
 }

@@ -1,5 +1,6 @@
 // Records cross to and from SQLite as JSON text: one value a query instead of one a field.
 import { mapKinds, RECORDS } from "../utils/records.js";
+import { encodeUtf8 } from "../utils/text.js";
 import { flagBits } from "../utils/thoughts.js";
 
 // Fields with no column of their own, so that no fact is stored twice.
@@ -38,6 +39,12 @@ export const STORED_FIELDS = mapKinds((kind) =>
 export async function selectValue(sql, query, params = []) {
   const row = await sql.getFirstAsync(`SELECT (${query}) AS value`, params);
   return row.value;
+}
+
+/** A text value as bytes, taken straight from SQLite unless the connection is `slowAtBlobs`. */
+export async function selectUtf8(sql, query, params) {
+  if (sql.slowAtBlobs) return encodeUtf8(await selectValue(sql, query, params));
+  return selectValue(sql, `CAST((${query}) AS BLOB)`, params);
 }
 
 /** The values of a query whose one column, `json`, holds JSON or numbers. */

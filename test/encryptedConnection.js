@@ -9,10 +9,14 @@ function bound(source, params = []) {
 }
 
 /** As on a phone, it has no key until `PRAGMA key` runs, and foreign keys start off. */
-export function connectToFile(path) {
+export function openCipherFile(path) {
   const sqlite = new Database(path);
   if (path !== ":memory:") sqlite.exec("PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4");
-  sqlite.exec("PRAGMA foreign_keys = OFF");
+  return sqlite.exec("PRAGMA foreign_keys = OFF");
+}
+
+export function connectToFile(path) {
+  const sqlite = openCipherFile(path);
   const call = (method) => async (source, params) =>
     sqlite.prepare(source)[method](bound(source, params));
   const get = call("get");
@@ -28,8 +32,10 @@ export function connectToFile(path) {
 
 export const TEST_KEY = "0123456789abcdef".repeat(4);
 
+export const keyPragma = (key) => `PRAGMA key = "x'${key}'"`;
+
 export async function connectWithKey(path, key = TEST_KEY) {
   const connection = connectToFile(path);
-  await connection.execAsync(`PRAGMA key = "x'${key}'"`);
+  await connection.execAsync(keyPragma(key));
   return connection;
 }

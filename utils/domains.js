@@ -15,6 +15,6 @@ export function domainProblem(domain) {
 /** The host name of a pasted web address, or null if the text is not one. */
 export function hostInAddress(text) {
   const address = tidyDomain(text);
-  const host = tidyDomain(/^(?:[a-z]+:\/\/)?(?:[^/@]*@)?([^/:?#]*)/.exec(address)[1]);
+  const host = tidyDomain(/^(?:[a-z]+:\/\/)?(?:[^/@?#]*@)?([^/:?#]*)/.exec(address)[1]);
   return host !== address && !domainProblem(host) ? host : null;
 }

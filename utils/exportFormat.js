@@ -8,6 +8,7 @@ export function exportFileName(now) {
 }
 
 // Each record and each closing bracket starts a line, so line breaks count the records.
+export const LINE_FEED = 10;
 export const fileOpening = (now) =>
   `{\n"format":${EXPORT_FORMAT},\n"exportedAt":"${new Date(now).toISOString()}"`;
 export const collectionOpening = (kind) => `,\n"${kind}":[`;

@@ -1,6 +1,6 @@
 import { Cancelled } from "./errors.js";
 
-const SLICE_MS = 8;
+const SLICE_MS = 10;
 
 /** Returns a function for long work to await between steps: it lets the screen draw and cancel. */
 export function createPacer(signal) {

@@ -21,3 +21,6 @@ export function fitsIn(text, codePoints) {
 export function isBlank(text) {
   return storableText(text).trim() === "";
 }
+
+export const encodeUtf8 = (text) => new TextEncoder().encode(text);
+export const decodeUtf8 = (bytes) => new TextDecoder().decode(bytes);

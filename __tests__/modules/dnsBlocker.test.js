@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import blocker from "../../modules/dns-blocker/index.js";
+
 import moduleConfig from "../../modules/dns-blocker/expo-module.config.json";
 import withDnsBlocker from "../../modules/dns-blocker/plugin.cjs";
 import { createBlockerStandIn } from "../../test/blockerStandIn.js";
@@ -34,7 +34,7 @@ async function applyPlugin(manifest) {
 }
 
 test("the module is null where there is no native side", () => {
-  expect(blocker).toBeNull();
+  expect(jest.requireActual("../../modules/dns-blocker").default).toBeNull();
 });
 
 test("the stand-in has exactly the native module's functions", () => {

@@ -37,12 +37,13 @@ export default function BlockerSwitch({ tab, blockedToday }) {
       <Announcement message={switching.failure} />
       {status?.enabled && status.privateDns && (
         <Notice
+          isNews
           title="Blocking is not in effect"
           message="Private DNS goes round it. In Android’s network settings, set Private DNS to Automatic or Off."
         />
       )}
       {tab.outOfStep && (
-        <Notice message="The blocker could not be brought up to date with your list.">
+        <Notice isNews message="The blocker could not be brought up to date with your list.">
           <Button label="Retry" onPress={tab.sync} />
         </Notice>
       )}

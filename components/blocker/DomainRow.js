@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
+import Glyph from "../ui/Glyph";
 import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
 import Toggle from "../ui/Toggle";
@@ -12,7 +13,7 @@ export default function DomainRow({ record, onEdit, onToggle }) {
           <Row
             title={record.domain}
             detail={record.enabled ? "With its subdomains" : "Paused"}
-            aria-label={`Edit ${record.domain}`}
+            start={<Glyph name="edit" tone="muted" size={18} />}
             onPress={onEdit}
             end={null}
           />

@@ -11,6 +11,7 @@ export default function RevokedBanner() {
   if (!status?.revoked) return null;
   return (
     <Notice
+      isNews
       title="The blocker was switched off"
       message="The system or another VPN app took over. You can turn it on again on the Blocker tab."
     >

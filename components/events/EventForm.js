@@ -41,7 +41,7 @@ export default function EventForm({ source }) {
       <Field hint={type.effect}>
         <Segments label="Type" options={TYPE_OPTIONS} {...form.bind("type")} />
       </Field>
-      <WhenField openedAt={source.now} {...form.bind("occurredAt")} />
+      <WhenField {...form.bind("occurredAt")} />
       <Field label="Intensity, from 0 (none) to 10" error={form.errors.intensity}>
         <Segments
           label="Intensity"

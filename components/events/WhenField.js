@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { HOUR, sameTimeYesterday } from "../../utils/time";
+import useOnResume from "../../hooks/useOnResume";
+import { HOUR, MINUTE, sameTimeYesterday } from "../../utils/time";
 import ChipChoice from "../ui/ChipChoice";
 import Field from "../ui/Field";
 import TimePicker from "../ui/TimePicker";
@@ -9,26 +10,22 @@ const QUICK_TIMES = {
   "An hour ago": (now) => now - HOUR,
   Yesterday: sameTimeYesterday,
 };
-const OPTIONS = Object.keys(QUICK_TIMES).map((label) => ({ label, value: label }));
+const LABELS = Object.keys(QUICK_TIMES);
+const OPTIONS = LABELS.map((label) => ({ label, value: label }));
 
-/** `openedAt` is the time that "Now" stands for until another is chosen. */
-export default function WhenField({ value, error, onChange, openedAt }) {
-  const [quick, setQuick] = useState({ label: "Now", time: openedAt });
+export default function WhenField({ value, error, onChange }) {
+  const [now, setNow] = useState(Date.now);
+  useOnResume(() => setNow(Date.now()));
+  const matching = LABELS.find((label) => Math.abs(QUICK_TIMES[label](now) - value) < MINUTE);
 
   function choose(label) {
-    const time = QUICK_TIMES[label](Date.now());
-    setQuick({ label, time });
-    onChange(time);
+    setNow(Date.now());
+    onChange(QUICK_TIMES[label](Date.now()));
   }
 
   return (
     <Field label="When" error={error}>
-      <ChipChoice
-        label="Quick times"
-        options={OPTIONS}
-        value={quick.time === value ? quick.label : null}
-        onChange={choose}
-      />
+      <ChipChoice label="Quick times" options={OPTIONS} value={matching} onChange={choose} />
       <TimePicker label="Date and time" value={value} onChange={onChange} />
     </Field>
   );

@@ -15,11 +15,7 @@ export default function BehaviourCard({ behaviour }) {
   const { id, name, streak, goal } = behaviour;
   return (
     <Card style={styles.card}>
-      <Tap
-        aria-label={`${name}: history and goal`}
-        onPress={() => goTo("/behaviour", { id })}
-        style={styles.top}
-      >
+      <Tap onPress={() => goTo("/behaviour", { id })} style={styles.top}>
         <BehaviourTile behaviour={behaviour} />
         <View style={styles.name}>
           <ThemedText variant="heading">{name}</ThemedText>

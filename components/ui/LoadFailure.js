@@ -3,7 +3,7 @@ import Notice from "./Notice";
 
 export default function LoadFailure({ onRetry }) {
   return (
-    <Notice message="This could not be loaded just now. Your entries are unchanged.">
+    <Notice isNews message="This could not be loaded just now. Your entries are unchanged.">
       <Button label="Retry" onPress={onRetry} />
     </Notice>
   );

@@ -2,12 +2,17 @@ import Announcement from "./Announcement";
 import Card from "./Card";
 import ThemedText from "./ThemedText";
 
-/** A message that screen readers announce, with any buttons as children. */
-export default function Notice({ title, message, children }) {
+/** A message with any buttons as children. With `isNews`, screen readers announce it. */
+export default function Notice({ title, message, isNews, children }) {
+  const tone = title ? "muted" : "text";
   return (
     <Card>
       {title && <ThemedText variant="strong">{title}</ThemedText>}
-      {message && <Announcement tone={title ? "muted" : "text"} message={message} />}
+      {isNews ? (
+        <Announcement tone={tone} message={message} />
+      ) : (
+        <ThemedText tone={tone}>{message}</ThemedText>
+      )}
       {children}
     </Card>
   );

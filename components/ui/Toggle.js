@@ -1,17 +1,37 @@
-import { Platform, Switch } from "react-native";
-import { usePalette } from "../../context/theme";
+import { View } from "react-native";
+import { RADIUS } from "../../constants/theme";
+import { themed } from "../../context/theme";
+import Tap from "./Tap";
 
-export default function Toggle({ label, ...props }) {
-  const palette = usePalette();
+// The platform's switch is too small a target, and its thumb is lost in a monochrome theme.
+export default function Toggle({ label, value, onValueChange, disabled }) {
+  const styles = useStyles();
   return (
-    <Switch
+    <Tap
+      role="switch"
       aria-label={label}
-      hitSlop={12}
-      ios_backgroundColor={palette.outline}
-      thumbColor={palette.onAccent}
-      trackColor={{ false: palette.outline, true: palette.accent }}
-      {...Platform.select({ web: { activeThumbColor: palette.onAccent } })}
-      {...props}
-    />
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+      style={styles.target}
+    >
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
+      </View>
+    </Tap>
   );
 }
+
+const useStyles = themed((palette) => ({
+  target: { justifyContent: "center" },
+  track: {
+    borderColor: palette.outline,
+    borderRadius: RADIUS.round,
+    borderWidth: 1.5,
+    padding: 3,
+    width: 50,
+  },
+  trackOn: { alignItems: "flex-end", backgroundColor: palette.accent, borderColor: palette.accent },
+  thumb: { backgroundColor: palette.outline, borderRadius: RADIUS.round, height: 21, width: 21 },
+  thumbOn: { backgroundColor: palette.onAccent },
+}));

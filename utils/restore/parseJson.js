@@ -2,6 +2,7 @@
 import { JSONParser, TokenType } from "@streamparser/json";
 import { UserError } from "../errors.js";
 import { numberText } from "../format.js";
+import { decodeUtf8, encodeUtf8 } from "../text.js";
 
 const CHUNK_BYTES = 64 * 1024;
 const MAX_DEPTH = 32;
@@ -47,7 +48,7 @@ async function explainSyntax(text, pace) {
     if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth--;
     if (depth > MAX_DEPTH) throw new UserError(TOO_DEEP);
   };
-  const bytes = new TextEncoder().encode(text);
+  const bytes = encodeUtf8(text);
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     try {
       parser.write(bytes.subarray(start, start + CHUNK_BYTES));
@@ -60,7 +61,7 @@ async function explainSyntax(text, pace) {
 }
 
 function placeOf(bytes, offset) {
-  const lines = new TextDecoder().decode(bytes.subarray(0, offset)).split("\n");
+  const lines = decodeUtf8(bytes.subarray(0, offset)).split("\n");
   return `line ${numberText(lines.length)}, column ${numberText(lines.at(-1).length + 1)}`;
 }
 

@@ -1,0 +1,298 @@
+import { reloadAppAsync } from "expo";
+import { fireEvent } from "expo-router/testing-library";
+import { FlatList } from "react-native";
+import * as app from "../../test/phone/app";
+import { device } from "../../test/phone/device";
+import { aBehaviour, aGoal, anEvent, aThought } from "../../test/records";
+import { local, setTimeZone } from "../../test/timeZone";
+
+const { NOW, daysAgo } = app;
+const behaviours = [aBehaviour({ createdAt: daysAgo(20) })];
+const withThought = {
+  behaviours,
+  events: [anEvent("setback", daysAgo(2), { id: "e1" })],
+  thoughts: [aThought("I should stop", { id: "t1", eventId: "e1" })],
+};
+const openHistory = () => app.press(/Scrolling\s*History and goal/);
+
+describe("logging", () => {
+  beforeEach(async () => {
+    await app.launchWith({ behaviours });
+    await app.press("Log Scrolling");
+  });
+
+  test("a double tap saves once, with every field", async () => {
+    await app.choose("Slip");
+    await app.choose("An hour ago");
+    await app.choose("0");
+    await app.tick("Stress");
+    await app.tick("Hunger");
+    await app.type("Note (optional)", "a\0b");
+    await app.pressTwice("Save slip");
+    await openHistory();
+    expect(app.control("button", "Slip")).toHaveTextContent(
+      /Today, (1|13):30.*Intensity 0 · Stress, Hungerab$/,
+    );
+  });
+
+  test("Undo takes back a setback and its thought", async () => {
+    await app.choose("Setback");
+    await app.type("What were you thinking?", "I should stop");
+    await app.press("Save setback");
+    expect(app.streaks()).toEqual([0]);
+    await app.press("Undo");
+    expect(app.streaks()).toEqual([20]);
+    await app.openTab("Thoughts");
+    app.expectText("Thoughts you log during urges appear here");
+  });
+
+  test("a failed write or a long note keeps the form's contents", async () => {
+    await app.type("Note (optional)", "a".repeat(2001));
+    await app.press("Save urge");
+    app.expectText("The note must be at most 2,000 characters.");
+    await app.type("Note (optional)", "a".repeat(2000));
+    device.beforeChange = (change) => {
+      if (change === "sql COMMIT") throw new Error("disk I/O error");
+    };
+    await app.press("Save urge");
+    app.expectText(/could not be saved/);
+    expect(app.field("Note (optional)")).toHaveDisplayValue("a".repeat(2000));
+    device.beforeChange = () => {};
+    await app.press("Save urge");
+    app.expectText("Urge saved.");
+  });
+
+  test("going back asks before typed text is lost", async () => {
+    await app.type("Note (optional)", "half");
+    await app.press("Back");
+    await app.press("Keep editing");
+    expect(app.field("Note (optional)")).toHaveDisplayValue("half");
+    await app.press("Back");
+    await app.press("Discard changes");
+    expect(app.streaks()).toEqual([20]);
+  });
+
+  test.each([
+    ["an untouched form is for now", false, /^UrgeToday/],
+    ["a begun one keeps its time", true, /^UrgeYesterday/],
+  ])("after a day away, %s", async (_, begun, row) => {
+    if (begun) await app.tick("Stress");
+    await app.goAway(864e5);
+    expect(app.control("radio", "Now").props.accessibilityState.checked).toBe(!begun);
+    await app.press("Save urge");
+    await openHistory();
+    expect(app.control("button", "Urge")).toHaveTextContent(row);
+  });
+
+  test("a half-written entry survives the system closing the app", async () => {
+    await app.type("Note (optional)", "half");
+    await app.setAppState("background");
+    await app.relaunch();
+    await app.press("Continue");
+    expect(app.field("Note (optional)")).toHaveDisplayValue("half");
+    await app.press("Save urge");
+    app.expectNowhere(/partway through/);
+  });
+});
+
+test("Home left open moves on at local midnight", async () => {
+  jest.setSystemTime(local("2027-01-06 23:59"));
+  await app.launchWith({ behaviours, events: [anEvent("setback", local("2027-01-06 23:58"))] });
+  await app.wait(59000);
+  expect(app.streaks()).toEqual([0]);
+  await app.wait(1000);
+  expect(app.streaks()).toEqual([1]);
+});
+
+test("coming back in another time zone restarts the engine", async () => {
+  await app.launchWith({ behaviours });
+  await app.goAway(1000);
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  setTimeZone("Asia/Tokyo");
+  await app.goAway(1000);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+describe("history", () => {
+  test("editing a setback into a slip gives the streak back", async () => {
+    await app.launchWith(withThought);
+    await openHistory();
+    await app.press("Setback");
+    await app.choose("Slip");
+    await app.press("Save slip");
+    app.expectText("Streak: 20 days");
+  });
+
+  test("deleting an event asks about its thought, which can be kept", async () => {
+    await app.launchWith(withThought);
+    await openHistory();
+    await app.press("Setback");
+    await app.press("Delete event");
+    app.expectText(/It has 1 thought,/);
+    await app.press("Delete, keep the thought");
+    app.expectText("Nothing logged yet");
+    await app.relaunch("/thoughts");
+    app.expectText("I should stop");
+  });
+
+  test("loads a page at a time, and keeps its place after a refresh", async () => {
+    const events = Array.from({ length: 100 }, (_, index) => anEvent("urge", NOW - index));
+    await app.launchWith({ behaviours, events });
+    await openHistory();
+    const list = () => app.screen.UNSAFE_getByType(FlatList);
+    const lengths = [list().props.data.length];
+    for (let page = 0; page < 3; page++) {
+      fireEvent(list(), "endReached");
+      await app.wait();
+      lengths.push(list().props.data.length);
+    }
+    await app.goAway(1000);
+    expect(lengths).toEqual([40, 80, 100, 100]);
+    expect(list().props.data).toEqual(events);
+  });
+
+  test("a link to something deleted says so", async () => {
+    await app.storeData({});
+    await app.launch("/event?id=gone");
+    app.expectText("Not here any more");
+  });
+});
+
+describe("the behaviour editor", () => {
+  test("checks the name, takes a last setback, and offers its own triggers when logging", async () => {
+    await app.launchWith({});
+    await app.press("Add behaviour");
+    await app.press("Save");
+    app.expectText("The name cannot be empty.");
+    await app.type("Name", "Snacks");
+    await app.choose("From a setback");
+    await app.pickTime("Last setback", daysAgo(40));
+    await app.type("Your own triggers (optional)", "stress ");
+    await app.press("Add trigger");
+    app.expectText("“Stress” is already one of the triggers.");
+    await app.type("Your own triggers (optional)", "Payday");
+    await app.press("Save");
+    expect(app.streaks()).toEqual([40]);
+    await app.press("Log Snacks");
+    expect(app.control("checkbox", "Payday")).not.toBeChecked();
+  });
+
+  test("archives, brings back and deletes", async () => {
+    await app.launchWith(withThought);
+    await openHistory();
+    await app.press("Edit");
+    await app.press("Archive");
+    expect(app.streaks()).toEqual([]);
+    await app.press("Archived (1)");
+    await app.press("Bring back Scrolling");
+    await app.press("Back");
+    expect(app.streaks()).toEqual([2]);
+    await openHistory();
+    await app.press("Edit");
+    await app.press("Delete behaviour");
+    app.expectText(/its 1 event\..*It has 1 thought,/);
+    await app.press("Delete with the thought");
+    app.expectText("Add your first behaviour");
+    await app.openTab("Thoughts");
+    app.expectNowhere("I should stop");
+  });
+});
+
+test("a thought check is saved at any step, resumed, edited, filtered and deleted", async () => {
+  await app.launchWith(withThought);
+  await app.openTab("Thoughts");
+  await app.press("I should stop");
+  await app.press("Add a pattern");
+  await app.tick("Maximising");
+  await app.press("Next");
+  app.expectText("What matters to you behind this rule?");
+  await app.type("Evidence for", "It matters");
+  await app.press("Save and close");
+  app.expectText("In progress");
+  await app.choose("Labelling");
+  app.expectText("No thoughts with this pattern");
+  await app.choose("Maximising");
+  await app.press("I should stop");
+  app.expectText("Step 2 of 3");
+  await app.choose("Patterns");
+  await app.type("Your thought", "im an idiot");
+  expect(app.screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
+  expect(app.control("checkbox", "Labelling")).toBeChecked();
+  await app.press("Delete thought");
+  await app.press("Delete");
+  app.expectText("No thoughts with this pattern");
+});
+
+describe("goals", () => {
+  async function openGoals(records) {
+    await app.launchWith({ behaviours, ...records });
+    await openHistory();
+    await app.press("Goals");
+  }
+
+  test("a goal that would shorten the streak says so and offers an earlier start", async () => {
+    await openGoals({});
+    await app.press("Set a goal");
+    await app.press("Start goal");
+    app.expectText(/from 20 days to 0/);
+    await app.press(/^Start from/);
+    app.expectText("20 days without a setback");
+  });
+
+  test("bad numbers get a message beside the field, and weeks show under or over", async () => {
+    await openGoals({ events: [anEvent("slip", daysAgo(9)), anEvent("setback", daysAgo(9))] });
+    await app.press("Set a goal");
+    await app.choose("Reduce");
+    await app.type("Times a week now", "2");
+    await app.type("Times a week to aim for", "2");
+    await app.type("Weeks to get there", "2");
+    await app.pickTime("Start date", daysAgo(-1));
+    await app.press("Start goal");
+    app.expectText(/in the future/);
+    await app.pickTime("Start date", daysAgo(10));
+    await app.press("Start goal");
+    app.expectText("The target must be lower than the starting number.");
+    await app.type("Times a week to aim for", "0");
+    await app.press("Start goal");
+    app.expectText("2 of 1 · Over");
+    app.expectText("0 of 0 · Under");
+  });
+
+  test("a missed goal is worded kindly, and can be restarted and ended", async () => {
+    await openGoals({
+      events: [anEvent("setback", daysAgo(1))],
+      goals: [aGoal("quit", daysAgo(5))],
+    });
+    app.expectText("Not this time");
+    await app.press("Restart or change");
+    await app.press("Start goal");
+    app.expectText("Started today");
+    await app.press("End goal");
+    await app.press("End it");
+    app.expectText("No goal at the moment");
+    expect(app.screen.getAllByText("Quit")).toHaveLength(2);
+  });
+});
+
+test("Insights follows the behaviour, the range and the week start", async () => {
+  const other = aBehaviour({ id: "b2", name: "Snacks", createdAt: NOW });
+  const events = [anEvent("slip", daysAgo(8), { triggers: ["Stress"] })];
+  await app.launchWith({ behaviours: [...behaviours, other], events });
+  const firstRow = () =>
+    app.screen.getAllByRole("img", { name: /no urges$/ })[0].props["aria-label"];
+  await app.openTab("Insights");
+  expect(app.control("img", "Stress: 1 event")).toBeOnTheScreen();
+  expect(firstRow()).toBe("Monday: no urges");
+  app.expectText(/: 20 days, 1 slip$/);
+  await app.openTab("Home");
+  await app.press("Settings");
+  await app.choose("Sunday");
+  await app.press("Back");
+  await app.openTab("Insights");
+  expect(firstRow()).toBe("Sunday: no urges");
+  await app.choose("Snacks");
+  app.expectText("Log a few urges to see patterns");
+  await app.choose("Scrolling");
+  await app.choose("7 days");
+  app.expectText("Log a few urges to see patterns");
+});

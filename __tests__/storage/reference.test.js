@@ -1,0 +1,138 @@
+// Compares the app with a slow reference that walks the calendar, taking dates from Intl alone.
+import * as fc from "fast-check";
+import { readInsights } from "../../storage/insights.js";
+import { readStanding } from "../../storage/overview.js";
+import { aBehaviour, aGoal, anEvent, withDatabase } from "../../test/records.js";
+import { setTimeZone, ZONES } from "../../test/timeZone.js";
+
+const store = withDatabase();
+const QUARTER_HOUR = 15 * 60 * 1000;
+
+function calendarOf(timeZone) {
+  const dates = new Intl.DateTimeFormat("sv", { timeZone });
+  const hours = new Intl.DateTimeFormat("en-GB", {
+    timeZone,
+    weekday: "long",
+    hour: "numeric",
+    hourCycle: "h23",
+  });
+  return {
+    dateOf: (time) => dates.format(time),
+    cellOf(time) {
+      const parts = Object.fromEntries(
+        hours.formatToParts(time).map(({ type, value }) => [type, value]),
+      );
+      return `${parts.weekday} ${Number(parts.hour)}`;
+    },
+  };
+}
+
+const addDays = (date, days) =>
+  new Date(Date.parse(date) + days * 864e5).toISOString().slice(0, 10);
+
+function* datesAfter(first, last) {
+  for (let date = addDays(first, 1); date <= last; date = addDays(date, 1)) yield date;
+}
+
+function referenceStreaks({ createdAt, goal, events, now }, dateOf) {
+  const breaks = events
+    .filter(({ type }) => type === "setback")
+    .map(({ occurredAt }) => dateOf(occurredAt));
+  const first =
+    breaks.length > 0
+      ? [dateOf(createdAt), ...breaks].sort()[0]
+      : dateOf(Math.max(createdAt, goal.startAt));
+  let [streak, best] = [0, 0];
+  for (const date of datesAfter(first, dateOf(now))) {
+    best = Math.max(best, ++streak);
+    if (breaks.includes(date)) streak = 0;
+  }
+  return { streak, best };
+}
+
+function referenceGoal({ goal, events, now }, dateOf) {
+  const [first, today] = [dateOf(goal.startAt), dateOf(now)];
+  const breaks = events
+    .filter(({ type, occurredAt }) => type === "setback" && occurredAt >= goal.startAt)
+    .map(({ occurredAt }) => dateOf(occurredAt));
+  if (goal.type === "quit") return { state: breaks.length > 0 ? "missed" : "met" };
+  if (goal.type === "reset") {
+    let days = 0;
+    for (const date of datesAfter(first, today)) {
+      if (++days === goal.resetDays) return { state: "met", progress: { days } };
+      if (breaks.includes(date)) days = 0;
+    }
+    return { state: "active", progress: { days } };
+  }
+  const { baselinePerWeek: from, targetPerWeek: to, reductionWeeks: weeks } = goal;
+  let number = 1;
+  while (number < weeks && addDays(first, 7 * number) <= today) number++;
+  const dates = [...datesAfter(addDays(first, 7 * number - 8), addDays(first, 7 * number - 1))];
+  const count = events.filter(
+    ({ type, occurredAt }) => type !== "urge" && dates.includes(dateOf(occurredAt)),
+  ).length;
+  const under = count <= from + ((to - from) * number) / weeks;
+  const state = today <= dates[6] ? "active" : under ? "met" : "missed";
+  return { state, progress: { week: { number, count, under } } };
+}
+
+// Times fall on or just before a quarter hour, in the months around the clock changes of 2026.
+const scenarios = fc
+  .record({
+    now: fc
+      .integer({ min: 0, max: 300 * 96 })
+      .map((step) => Date.UTC(2026, 2, 1) + step * QUARTER_HOUR),
+    spanDays: fc.constantFrom(3, 40, 200),
+    ago: fc.array(fc.tuple(fc.nat(1e6), fc.nat(1), fc.constantFrom("urge", "slip", "setback")), {
+      minLength: 2,
+      maxLength: 70,
+      size: "max",
+    }),
+    parameters: fc.constantFrom(
+      { type: "quit" },
+      { type: "reset", resetDays: 30 },
+      { type: "reset", resetDays: 90 },
+      { type: "reduce", baselinePerWeek: 5, targetPerWeek: 1, reductionWeeks: 3 },
+    ),
+    days: fc.constantFrom(7, 30, 90),
+  })
+  .map(({ now, spanDays, ago, parameters, days }) => {
+    const [created, started, ...events] = ago.map(([steps, early, type], index) =>
+      anEvent(type, now - (steps % (spanDays * 96)) * QUARTER_HOUR - early, { id: `e${index}` }),
+    );
+    const goal = aGoal(parameters.type, started.occurredAt, parameters);
+    return { now, days, events, goal, createdAt: created.occurredAt };
+  });
+
+test.each(ZONES)("streaks, heatmap cells and goals match the reference in %s", (zone) => {
+  setTimeZone(zone);
+  const { dateOf, cellOf } = calendarOf(zone);
+  async function matches(scenario) {
+    const { now, days, events, goal, createdAt } = scenario;
+    const behaviour = aBehaviour({ createdAt });
+    await store.fill({ behaviours: [behaviour], events, goals: [goal] });
+    const standing = await readStanding(store.db, "b1", now);
+    const { heatmap, streaks } = await readInsights(store.db, behaviour, {
+      days,
+      weekStart: 1,
+      now,
+    });
+
+    expect({ streak: standing.streak, best: streaks.best }).toEqual(
+      referenceStreaks(scenario, dateOf),
+    );
+    expect(streaks.days.at(-1).streak).toBe(standing.streak);
+    expect(standing.goal).toMatchObject(referenceGoal(scenario, dateOf));
+    const cells = heatmap.rows.flatMap(({ weekday, hours }) =>
+      hours.flatMap((count, hour) => new Array(count).fill(`${weekday} ${hour}`)),
+    );
+    const urges = events.filter(
+      ({ type, occurredAt }) => type === "urge" && dateOf(occurredAt) > addDays(dateOf(now), -days),
+    );
+    expect(cells.sort()).toEqual(urges.map(({ occurredAt }) => cellOf(occurredAt)).sort());
+  }
+  return fc.assert(fc.asyncProperty(scenarios, matches), {
+    seed: ZONES.indexOf(zone),
+    numRuns: 120,
+  });
+});

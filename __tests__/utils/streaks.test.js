@@ -1,0 +1,57 @@
+import { local, setTimeZone } from "../../test/timeZone.js";
+import { runText } from "../../utils/chartWording.js";
+import { streakDays, streakHistory, streakRuns } from "../../utils/streaks.js";
+import { rangeEndingToday } from "../../utils/time.js";
+
+beforeEach(() => setTimeZone("America/New_York"));
+
+test.each([
+  ["across midnight", "2026-01-12 23:50", "2026-01-13 00:10", 1],
+  ["across a 23-hour day", "2026-03-08 00:00", "2026-03-09 00:00", 1],
+  ["within a 25-hour day", "2026-11-01 00:10", "2026-11-01 23:50", 0],
+  ["from a setback now", "2026-05-05 10:00", "2026-05-05 10:00", 0],
+  ["from a setback ahead of the clock", "2026-05-06 00:02", "2026-05-05 23:59", 0],
+  ["from a setback before the behaviour was added", "2025-12-30 09:00", "2026-01-02 09:00", 3],
+])("the streak %s", (_, setback, now, days) => {
+  const facts = {
+    createdAt: local("2026-01-01"),
+    lastSetbackAt: local(setback),
+    goalStartAt: local("2026-01-02"),
+  };
+  expect(streakDays(facts, local(now))).toBe(days);
+});
+
+test.each([
+  [undefined, 10],
+  ["2025-06-01", 10],
+  ["2026-01-08", 3],
+])("with no setback and a goal from %s the streak is %i", (goalStart, days) => {
+  const facts = {
+    createdAt: local("2026-01-01"),
+    lastSetbackAt: null,
+    goalStartAt: goalStart && local(goalStart),
+  };
+  expect(streakDays(facts, local("2026-01-11"))).toBe(days);
+});
+
+test("history has one break a date, marks slips, and counts the current run for the best", () => {
+  const now = local("2026-01-30 12:00");
+  const setbackTimes = ["2026-01-05 09:00", "2026-01-05 22:00", "2026-01-12 09:00"].map(local);
+  const runs = streakRuns({ createdAt: local("2026-01-01"), setbackTimes }, now);
+  const slips = ["2026-01-07 09:00", "2026-01-07 10:00", "2026-01-30 09:00"].map(local);
+  const history = streakHistory(runs, slips, rangeEndingToday(30, now));
+
+  expect(history.runs.map((run) => [run.days, run.slips])).toEqual([
+    [18, 1],
+    [7, 2],
+    [4, 0],
+  ]);
+  expect(history.best).toBe(18);
+  expect(history.days.slice(3, 7).map((day) => [day.streak, day.slips])).toEqual([
+    [3, 0],
+    [0, 0],
+    [1, 0],
+    [2, 2],
+  ]);
+  expect(runText(history.runs[0])).toMatch(/^Since .*12.*: 18 days, 1 slip$/);
+});

@@ -1,0 +1,2 @@
+// A browser's Date follows the system's zone by itself.
+export const followTimeZone = async () => {};

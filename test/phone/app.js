@@ -1,0 +1,125 @@
+// Drives the real screens in Jest, as a person would.
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { AppState, Platform } from "react-native";
+import { openOrCreateDatabase } from "../../services/startup";
+
+import { replaceRecords } from "../../storage/restore";
+import { changeSettings } from "../../storage/settings";
+import { hashPin } from "../../utils/pinHash";
+import { asChecked } from "../sampleData";
+import { closeConnections } from "./device";
+
+export { screen };
+
+export const NOW = Date.parse("2027-01-06T14:30:05+01:00");
+export const daysAgo = (days) => NOW - days * 864e5;
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  AppState.currentState = "active";
+  AppState.addEventListener = (_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+});
+
+/** Lets `milliseconds` pass, and all the work that falls due in them finish. */
+export async function wait(milliseconds = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+  // A render can start a query, whose answer starts another render.
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+export async function storeData(records, { pin } = {}) {
+  const db = await openOrCreateDatabase();
+  await replaceRecords(db, asChecked(records));
+  // Few rounds keep the tests quick; the count is stored with the hash.
+  const lock = pin && {
+    lockEnabled: true,
+    pinSalt: "00ff",
+    pinHash: await hashPin(pin, "00ff", 3),
+  };
+  await changeSettings(db, { ...lock });
+  await db.close();
+}
+
+export async function launch(initialUrl = "/") {
+  renderRouter("./app", { initialUrl });
+  await wait();
+}
+
+export async function launchWith(records, settings) {
+  await storeData(records, settings);
+  await launch();
+}
+
+export async function relaunch(initialUrl) {
+  screen.unmount();
+  await closeConnections();
+  await launch(initialUrl);
+}
+
+export async function setAppState(state) {
+  AppState.currentState = state;
+  act(() => [...appStateListeners].forEach((listener) => listener(state)));
+  await wait();
+}
+
+export async function goAway(milliseconds) {
+  await setAppState("background");
+  jest.setSystemTime(Date.now() + milliseconds);
+  await setAppState("active");
+}
+
+export const control = (role, name) => screen.getByRole(role, { name });
+
+async function tap(role, name, times = 1) {
+  const target = control(role, name);
+  for (let count = 0; count < times; count++) fireEvent.press(target);
+  await wait();
+}
+
+export const press = (name) => tap("button", name);
+export const pressTwice = (name) => tap("button", name, 2);
+export const choose = (name) => tap("radio", name);
+export const tick = (name) => tap("checkbox", name);
+export const flip = (name) => tap("switch", name);
+export const openTab = (name) => tap("tab", name);
+
+export const field = (label) => screen.getByLabelText(label);
+
+export async function type(label, text) {
+  fireEvent.changeText(field(label), text);
+  await wait();
+}
+
+export async function pickTime(label, time) {
+  if (Platform.OS === "ios") fireEvent(field(label), "valueChange", {}, new Date(time));
+  else {
+    fireEvent.press(screen.getAllByRole("button", { name: new RegExp(`^${label}: `) })[0]);
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, new Date(time)));
+  }
+  await wait();
+}
+
+export const expectText = (words) => expect(screen.getAllByText(words)[0]).toBeOnTheScreen();
+
+/** Fails if the words are anywhere, hidden screens included. */
+export const expectNowhere = (words) =>
+  expect(screen.queryAllByText(words, { includeHiddenElements: true })).toHaveLength(0);
+
+export const streaks = () =>
+  screen.queryAllByTestId("streak-days").map(({ props }) => props.children);
+
+export async function openExport() {
+  await press("Settings");
+  await press("Export as JSON");
+}
+
+export async function enterPin(pin, label = "PIN", submit = "Unlock") {
+  await type(label, pin);
+  await press(submit);
+}

@@ -1,0 +1,70 @@
+// Does one job with the app's own services, to be killed partway. Usage: FOLDER JOB [KILL_AT].
+// With KILL_AT it kills itself before that change to storage. It prints what it was told is done.
+import fs from "node:fs";
+import { register } from "node:module";
+import { openDatabase } from "../../storage/database.js";
+import { saveEvent } from "../../storage/events.js";
+import { MIGRATIONS } from "../../storage/migrations.js";
+import { replaceRecords } from "../../storage/restore.js";
+import { selectValue } from "../../storage/rows.js";
+import { newEvent } from "../../utils/events.js";
+import { asChecked, sampleRecords } from "../sampleData.js";
+import { device, switchOn } from "./device.js";
+
+register("./nodeHooks.js", import.meta.url);
+const { openOrCreateDatabase, startUp } = await import("../../services/startup.js");
+const { connectToDatabase } = await import("../../services/vault.js");
+const { wipeEverything } = await import("../../services/wipe.js");
+
+const [root, job, killAt] = process.argv.slice(2);
+const report = (value) => fs.writeSync(1, `${JSON.stringify(value)}\n`);
+const sample = (events, seed) => asChecked(sampleRecords({ events, seed, now: 1.8e12 }));
+const NEXT_VERSION = [...MIGRATIONS, "UPDATE events SET note = 'migrated'"];
+const openNextVersion = async () => openDatabase(await connectToDatabase(), NEXT_VERSION);
+const valueOf = (db, query) => db.read((sql) => selectValue(sql, query));
+
+// Each job gets ready, and then returns the part in which it may be killed.
+const JOBS = {
+  seed: async () => async () => replaceRecords(await openOrCreateDatabase(), sample(2000, 1)),
+  create: async () => openOrCreateDatabase,
+  migrate: async () => openNextVersion,
+  async write() {
+    const db = await startUp();
+    const behaviourId = await valueOf(db, "SELECT id FROM behaviours");
+    return async () => {
+      for (let count = 0; count < (killAt ? 3 : 60); count++) {
+        const event = { ...newEvent(behaviourId, 1.9e12), note: "new" };
+        report((await saveEvent(db, event, { thoughtText: "I should", now: 1.9e12 })).id);
+      }
+    };
+  },
+  async restore() {
+    const [db, incoming] = [await startUp(), sample(killAt ? 900 : 6000, 2)];
+    return () => replaceRecords(db, incoming);
+  },
+  async wipe() {
+    const db = await startUp();
+    return () => wipeEverything(db);
+  },
+  inspect: async () => async () => {
+    const db = await startUp().catch((error) =>
+      error.reason === "newer" ? openNextVersion() : Promise.reject(error),
+    );
+    const facts = `json_object(
+      'integrity', (SELECT * FROM pragma_integrity_check),
+      'brokenLinks', (SELECT count(*) FROM pragma_foreign_key_check),
+      'version', (SELECT * FROM pragma_user_version),
+      'events', (SELECT count(*) FROM events),
+      'migrated', (SELECT count(*) FROM events WHERE note = 'migrated'),
+      'newWithThought', (SELECT json_group_array(e.id) FROM events e JOIN thoughts ON eventId = e.id WHERE note = 'new'))`;
+    report(db && JSON.parse(await valueOf(db, facts)));
+  },
+};
+
+switchOn(root);
+const work = await JOBS[job]();
+let changes = 0;
+device.beforeChange = () => ++changes === Number(killAt) && process.kill(process.pid, "SIGKILL");
+report("started");
+await work();
+report("done");

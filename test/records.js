@@ -1,0 +1,86 @@
+// Builders of valid records, and an encrypted database for each test.
+import fs from "node:fs";
+import path from "node:path";
+import { openDatabase } from "../storage/database.js";
+import { writeExport } from "../storage/exportWriter.js";
+import { replaceRecords } from "../storage/restore.js";
+import { newEvent } from "../utils/events.js";
+import { readExport } from "../utils/restore/readExport.js";
+import { newThought } from "../utils/thoughts.js";
+import { connectWithKey } from "./encryptedConnection.js";
+import { fileToWrite, makeTempFolder, removeFolder } from "./nodeFiles.js";
+import { asChecked } from "./sampleData.js";
+
+export const aBehaviour = (fields) => ({
+  id: "b1",
+  name: "Scrolling",
+  colour: "#5A6F9F",
+  icon: null,
+  archived: false,
+  createdAt: 0,
+  customTriggers: [],
+  ...fields,
+});
+
+export const anEvent = (type, occurredAt, fields) => ({
+  ...newEvent("b1", occurredAt),
+  type,
+  ...fields,
+});
+
+export const aThought = (text, fields) => ({ ...newThought(text, null, 0), ...fields });
+
+export const aGoal = (type, startAt, fields) => ({
+  id: `goal-${startAt}`,
+  behaviourId: "b1",
+  type,
+  startAt,
+  baselinePerWeek: null,
+  targetPerWeek: null,
+  reductionWeeks: null,
+  resetDays: null,
+  state: "active",
+  ...fields,
+});
+
+export function readBytes(contents) {
+  const bytes = Buffer.from(contents);
+  return readExport({ size: bytes.length, bytes: async () => bytes });
+}
+
+export const withoutExportTime = (text) => text.replace(/"exportedAt":"[^"]*"/, "");
+
+/** Call at the top of a test file. The object's `db` is a fresh database in each test. */
+export function withDatabase() {
+  const store = {
+    async open(migrations) {
+      store.db = await openDatabase(await connectWithKey(store.path), migrations);
+    },
+    fill: (records) => replaceRecords(store.db, asChecked(records)),
+    async exportText(now, options) {
+      const file = fileToWrite(path.join(store.folder, "export.json"));
+      await writeExport(store.db, options?.wrap?.(file) ?? file, { now, ...options }).finally(
+        file.close,
+      );
+      return fs.readFileSync(path.join(store.folder, "export.json"), "utf8");
+    },
+    exported: async (now = 0) => JSON.parse(await store.exportText(now)),
+  };
+  beforeEach(() => {
+    store.folder = makeTempFolder();
+    store.path = path.join(store.folder, "tracker.db");
+    return store.open();
+  });
+  afterEach(async () => {
+    await store.db.close();
+    removeFolder(store.folder);
+  });
+  return store;
+}
+
+/** What a promise rejects with. Errors from SQLite come from another realm, which Jest misjudges. */
+export const failureOf = (promise) =>
+  promise.then(
+    () => Promise.reject(new Error("It did not fail")),
+    (error) => error,
+  );

@@ -102,6 +102,17 @@ test("many saves, across reloads and a new image, are all kept", async (open) =>
   assert.equal(JSON.parse((await app.download()).text).events.length, 55);
 });
 
+test("an undone entry is dropped from what is stored, and stays gone", async (open) => {
+  const app = await withNote(open, "first");
+  await saveUrge(app);
+  await app.press("Log Scrolling");
+  await saveUrge(app);
+  await app.press("Undo");
+  await app.see("Urge removed.");
+  assert.equal(await countHistory(app), 1);
+  assert.deepEqual((await storedInBrowser(app.page)).names, ["image", "key"]);
+});
+
 test("a second tab says so, and opens once the first is closed", async (open) => {
   const first = await withNote(open, "from the first tab");
   const second = actionsOn(await first.page.context().newPage());

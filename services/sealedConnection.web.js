@@ -12,6 +12,8 @@ const MAX_WRITES_SINCE_IMAGE = 50;
 const MAX_WRITE_CHARACTERS = 64 * 1024;
 const NEW_CONNECTION = { useNewConnection: true };
 
+const isDelete = ([source]) => source.startsWith("DELETE");
+
 // Writes are stored under the numbers 0, 1, 2…
 const allWrites = () => IDBKeyRange.bound(0, Infinity);
 
@@ -44,20 +46,18 @@ async function loadStored(key) {
     await stored.closeAsync();
   }
   await memory.execAsync("PRAGMA foreign_keys = ON");
-  for (const write of writes) {
-    for (const [source, params] of JSON.parse(decodeUtf8(write))) {
-      await memory.runAsync(source, params);
-    }
-  }
-  return { memory, writeCount: writes.length };
+  const statements = writes.flatMap((write) => JSON.parse(decodeUtf8(write)));
+  for (const [source, params] of statements) await memory.runAsync(source, params);
+  return { memory, writeCount: writes.length, hasDeletes: statements.some(isDelete) };
 }
 
 /** A connection whose COMMIT resolves only once the write is stored, and undoes it otherwise. */
 export async function openSealedConnection(key) {
-  let { memory, writeCount } = await loadStored(key);
+  let { memory, writeCount, hasDeletes } = await loadStored(key);
   // The open transaction's statements, or null once it needs a whole new image.
   let statements = null;
   let characters = 0;
+  let renewal;
 
   async function storeImage() {
     const sealed = await seal(key, await memory.serializeAsync());
@@ -66,30 +66,41 @@ export async function openSealedConnection(key) {
       values.delete(allWrites());
     });
     writeCount = 0;
+    hasDeletes = false;
   }
 
   async function storeStatements() {
     const sealed = await seal(key, encodeUtf8(JSON.stringify(statements)));
     await changeDurably((values) => values.put(sealed, writeCount));
     writeCount++;
+    hasDeletes ||= statements.some(isDelete);
+  }
+
+  // A new image drops what was deleted and keeps the next launch quick. Everything is stored
+  // already, so only the next write waits for it, and after a failure that write tries again.
+  function renewImageIfDue() {
+    if (hasDeletes || writeCount >= MAX_WRITES_SINCE_IMAGE) renewal = storeImage().catch(() => {});
   }
 
   async function commit() {
     await memory.execAsync("COMMIT");
     try {
-      await (statements && writeCount < MAX_WRITES_SINCE_IMAGE ? storeStatements() : storeImage());
+      await (statements ? storeStatements() : storeImage());
+      renewImageIfDue();
     } catch (error) {
       await memory.closeAsync();
-      ({ memory, writeCount } = await loadStored(key));
+      ({ memory, writeCount, hasDeletes } = await loadStored(key));
       throw error;
     }
   }
 
+  renewImageIfDue();
   return {
     // A blob comes back from the worker with a copy of SQLite's whole memory.
     slowAtBlobs: true,
-    execAsync(source) {
+    async execAsync(source) {
       if (source === "COMMIT") return commit();
+      await renewal;
       statements = source.startsWith("BEGIN") ? [] : null;
       characters = 0;
       return memory.execAsync(source);
@@ -98,14 +109,16 @@ export async function openSealedConnection(key) {
       const result = await memory.runAsync(source, params);
       if (result.changes === 0) return result;
       characters += params.join("").length;
-      // What was deleted must leave the stored image too.
-      if (characters > MAX_WRITE_CHARACTERS || source.startsWith("DELETE")) statements = null;
+      if (characters > MAX_WRITE_CHARACTERS) statements = null;
       statements?.push([source, params]);
       return result;
     },
     getFirstAsync: (source, params) => memory.getFirstAsync(source, params),
     getAllAsync: (source, params) => memory.getAllAsync(source, params),
     isInTransactionAsync: () => memory.isInTransactionAsync(),
-    closeAsync: () => memory.closeAsync(),
+    async closeAsync() {
+      await renewal;
+      await memory.closeAsync();
+    },
   };
 }

@@ -105,6 +105,25 @@ test("a double click saves once, and the browser's Back keeps typed text", async
   assert.equal(await app.control("button", /^Urge/).count(), 1);
 });
 
+test("on a small screen Log stays in reach, and a long note and Save stay above a keyboard", async (open) => {
+  const app = await open({ width: 320, height: 568 });
+  const assertInView = async (target) => {
+    const { x, y, width, height } = await target.boundingBox();
+    assert.ok(x >= 0 && y >= 0 && x + width <= 320 && y + height <= app.page.viewportSize().height);
+    return { top: y, bottom: y + height };
+  };
+  await app.press("Skip");
+  await app.addBehaviour("W".repeat(40));
+  await assertInView(app.control("button", /^Log W/));
+  await app.press(/^Log W/);
+  await app.type("Note (optional)", "word ".repeat(400));
+  // A keyboard takes the lower part of the window.
+  await app.page.setViewportSize({ width: 320, height: 300 });
+  await app.page.waitForFunction(() => document.activeElement.getBoundingClientRect().bottom < 240);
+  const note = await assertInView(app.field("Note (optional)"));
+  assert.ok(note.bottom <= (await assertInView(app.control("button", "Save urge"))).top);
+});
+
 test("a month of daily use with three behaviours adds up", async (open) => {
   const app = await startOn(open, "2027-03-05T20:10+01:00");
   const names = ["Scrolling", "Snacks", "Smoking"];

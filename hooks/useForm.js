@@ -75,6 +75,7 @@ export default function useForm({ name, subjectId = null, initial, source: { dra
   return {
     ...action,
     values,
+    changed,
     set,
     submit,
     /** Changes where the form starts from, unless the user has already begun. */

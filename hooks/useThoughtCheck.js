@@ -26,7 +26,7 @@ export default function useThoughtCheck(source) {
   const { values } = form;
   const [step, setStep] = useState(() => openingStep(values));
   const matches = useMemo(() => findDistortionMatches(values.text), [values.text]);
-  const store = () => updateThought(db, id, values, Date.now());
+  const store = () => form.changed && updateThought(db, id, values, Date.now());
 
   return {
     form,

@@ -17,8 +17,6 @@ export async function selectCounts(sql) {
 
 export const totalOf = (counts) => RECORD_KINDS.reduce((sum, kind) => sum + counts[kind], 0);
 
-export const readCounts = (db) => db.read(selectCounts);
-
 /** Counts, the first and last record's time (null with no data), and roughly the file's size. */
 export function readExportSummary(db) {
   return db.read(async (sql) => {

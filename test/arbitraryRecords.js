@@ -13,7 +13,7 @@ const words = (maxLength) => text(maxLength).filter((found) => found.trim() !== 
 // Few distinct times, so that the order often falls to the id.
 const time = fc.oneof(
   fc.constantFrom(0, 1800000000000),
-  fc.integer({ min: 0, max: MAX_TIMESTAMP }),
+  fc.integer({ min: 4e9, max: MAX_TIMESTAMP }),
 );
 const codes = fc.shuffledSubarray(DISTORTION_CODES);
 const triggers = fc.array(words(40), { maxLength: 3 });

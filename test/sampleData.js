@@ -7,7 +7,7 @@ import { mapKinds } from "../utils/records.js";
 import { newThought, thoughtStatus } from "../utils/thoughts.js";
 import { dayOf, HOUR, NOMINAL_DAY, startOfDay } from "../utils/time.js";
 
-export const EVENTS_IN_TEN_YEARS = 100000;
+const EVENTS_IN_TEN_YEARS = 100000;
 const EVENTS_PER_DAY = EVENTS_IN_TEN_YEARS / 3652;
 
 const BEHAVIOURS = [

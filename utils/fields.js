@@ -21,11 +21,11 @@ export function text(maxLength, { required = false } = {}) {
   };
 }
 
-export const wholeNumber = (min, max, expectation) =>
+export const wholeNumber = (min, max) =>
   field(
     "number",
     (value) => Number.isInteger(value) && value >= min && value <= max,
-    expectation ?? `a whole number from ${min} to ${numberText(max)}`,
+    `a whole number from ${min} to ${numberText(max)}`,
   );
 
 export const oneOf = (values) =>
@@ -65,4 +65,12 @@ export const id = field(
 
 export const boolean = field("boolean", (value) => typeof value === "boolean", "true or false");
 
-export const timestamp = wholeNumber(0, MAX_TIMESTAMP, "a time in whole milliseconds since 1970");
+// A time of today given in seconds would pass for early 1970, so those few weeks are refused.
+const isLikelySeconds = (value) => value >= 1e9 && value < 4e9;
+
+export const timestamp = field(
+  "number",
+  (value) =>
+    Number.isInteger(value) && value >= 0 && value <= MAX_TIMESTAMP && !isLikelySeconds(value),
+  "a time in whole milliseconds (not seconds) since 1970",
+);

@@ -1,12 +1,4 @@
-export const WEEKDAYS = [
-  "Sunday",
-  "Monday",
-  "Tuesday",
-  "Wednesday",
-  "Thursday",
-  "Friday",
-  "Saturday",
-];
+const WEEKDAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 
 /** Seven rows of 24 hourly counts, starting on `weekStart` (0 is Sunday), and the top count. */
 export function urgeHeatmap(urgeTimes, weekStart) {

@@ -30,7 +30,7 @@ export function validRecord(kind, input) {
 
 export function requirePastTime(key, time, now) {
   if (timestamp.problem(time)) {
-    throw new InputError({ [key]: "Choose a full date and time, in 1970 or later." });
+    throw new InputError({ [key]: "Choose a full date and time, after 1970." });
   }
   if (time > now + MAX_FUTURE_MS) {
     throw new InputError({ [key]: "That time is in the future. Choose now or earlier." });

@@ -1,4 +1,4 @@
-export const LOCK_AFTER_MS = 60 * 1000;
+const LOCK_AFTER_MS = 60 * 1000;
 export const FAILURES_BEFORE_WIPE_OFFER = 10;
 
 const FAILURES_BEFORE_WAIT = 5;

@@ -4,7 +4,7 @@ import { storableText } from "./text.js";
 export const tidyTrigger = (name) => storableText(name).trim().normalize("NFC");
 
 // Upper case first, so that "ß" matches "SS" and "ς" matches "σ".
-export const triggerKey = (name) => tidyTrigger(name).toUpperCase().toLowerCase();
+const triggerKey = (name) => tidyTrigger(name).toUpperCase().toLowerCase();
 
 export function findTrigger(names, name) {
   const key = triggerKey(name);

@@ -55,6 +55,20 @@ describe("the export screen", () => {
     expect(filesIn("Caches")).toEqual([]);
   });
 
+  test("shows progress when it takes a while, and can be cancelled and run again", async () => {
+    let pickFolder;
+    device.picksFolder = new Promise((resolve) => (pickFolder = resolve));
+    await app.press("Save to a folder");
+    await app.wait(400);
+    expect(app.control("progressbar", "Exporting")).toBeOnTheScreen();
+    await app.press("Cancel");
+    pickFolder(true);
+    await app.wait();
+    expect([...filesIn("Folder"), ...filesIn("Caches")]).toEqual([]);
+    await app.press("Save to a folder");
+    expect(filesIn("Folder")).toHaveLength(1);
+  });
+
   test("offers Retry after a failure", async () => {
     device.canShare = false;
     await app.press("Share");

@@ -36,6 +36,7 @@ test.each([
   ["as it was written", frozen],
   ["with a byte-order mark", `\ufeff${frozen}`],
   ["with CRLF", frozen.replaceAll("\n", "\r\n")],
+  ["with another spelling of its date", frozen.replace("T13:30:05.000Z", " 14:30:05+0100")],
   ["minified", edited(() => {})],
   ["re-indented", JSON.stringify(JSON.parse(frozen), null, "\t")],
   ["with keys and records reordered", JSON.stringify(JSON.parse(frozen), reversed)],
@@ -44,7 +45,7 @@ test.each([
 ])("the frozen format 1 file restores to the same bytes %s", async (_, text) => {
   await store.fill(sampleRecords({ events: 30, seed: 1, now }));
   await restore(text);
-  expect(await store.exportText(now)).toBe(frozen);
+  expect(await store.exportText((await readBytes(text)).exportedAt)).toBe(frozen);
 });
 
 test("export, restore and export give the same bytes for any data", () => {
@@ -66,6 +67,12 @@ test("unknown fields are skipped and named", async () => {
   expect((await readBytes(text)).skippedFields).toEqual(["settings", "__proto__", "mood"]);
   await restore(text);
   expect(await store.exportText(now)).toBe(frozen);
+});
+
+test("brackets in a note are only text", async () => {
+  const note = "[{".repeat(500);
+  await restore(edited((file) => (file.events[0].note = note)));
+  expect((await store.exported()).events[0].note).toBe(note);
 });
 
 test("the PIN and settings do not change", async () => {
@@ -111,6 +118,10 @@ test.each(
       "Event 3: intensity must be a whole number from 0 to 10.",
     ],
     [set("events", 0, { occurredAt: "2026-01-01" }), "Event 1: occurredAt must be a time"],
+    [
+      set("behaviours", 0, { createdAt: 1793523600 }),
+      "Behaviour 1: createdAt must be a time in whole milliseconds (not seconds)",
+    ],
     [set("events", 0, { triggers: ["Stress", 4] }), "Event 1: triggers item 2 must be text."],
     [set("behaviours", 1, { archived: 1 }), "Behaviour 2: archived must be true or false."],
     [set("thoughts", 0, { detected: ["NEW"] }), "Thought 1: detected item 1 must be one of"],
@@ -133,6 +144,11 @@ test.each(
       "Blocked domain 2: domain is the same as in blocked domain 1.",
     ],
     ["[".repeat(1e6), "nested too deeply"],
+    ['{"a": '.repeat(1e5), "nested too deeply"],
+    [
+      frozen.replace(/\n}\n$/, `,"extra":${"[0,".repeat(99)}0${"]".repeat(99)}}`),
+      "nested too deeply",
+    ],
     [frozen.replace(/\n}\n$/, `,"extra":${nested(1e5)}}`), "nested too deeply"],
   ].map(([contents, message]) => [message, contents]),
 )("a file is refused with: %s", async (message, contents) => {

@@ -17,8 +17,10 @@ export default function SavedBar({ event, onUndo, onDismiss }) {
     <>
       <Wrap>
         <Announcement tone="text" message={messageFor(event)} style={styles.message} />
-        {!event.undone && <Button label="Undo" onPress={onUndo} />}
-        <RoundButton bare icon="close" label="Dismiss" onPress={onDismiss} />
+        <Wrap>
+          {!event.undone && <Button label="Undo" onPress={onUndo} />}
+          <RoundButton bare icon="close" label="Dismiss" onPress={onDismiss} />
+        </Wrap>
       </Wrap>
       {event.thoughtId && !event.undone && (
         <Button
@@ -31,4 +33,4 @@ export default function SavedBar({ event, onUndo, onDismiss }) {
   );
 }
 
-const styles = StyleSheet.create({ message: { flexBasis: 120, flexGrow: 1 } });
+const styles = StyleSheet.create({ message: { flexBasis: 140, flexGrow: 1 } });

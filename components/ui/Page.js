@@ -8,7 +8,7 @@ export default function Page({ inTabs, footer, children, ...heading }) {
   const { reveal, scrollProps, contentRef } = useRevealer();
   return (
     <PageFrame inTabs={inTabs} footer={footer}>
-      <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill} {...scrollProps}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <PageHeading {...heading} />
           <RevealContext value={reveal}>{children}</RevealContext>
@@ -19,5 +19,6 @@ export default function Page({ inTabs, footer, children, ...heading }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: { ...pageColumn, gap: SPACE.page, padding: SPACE.page },
 });

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTH, SPACE } from "../../constants/theme";
 import { themed } from "../../context/theme";
@@ -21,9 +21,13 @@ export default function PageFrame({ inTabs, footer, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         {children}
         {footer && (
-          <View style={styles.footer}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footer}
+          >
             <View style={styles.footerContent}>{footer}</View>
-          </View>
+          </ScrollView>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -32,7 +36,14 @@ export default function PageFrame({ inTabs, footer, children }) {
 
 const useStyles = themed((palette) => ({
   page: { backgroundColor: palette.page, flex: 1 },
-  footer: { borderTopColor: palette.hairline, borderTopWidth: StyleSheet.hairlineWidth },
+  // A long message in large text scrolls, instead of pushing its buttons off the screen.
+  footer: {
+    borderTopColor: palette.hairline,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: "60%",
+  },
   footerContent: {
     ...pageColumn,
     gap: SPACE.sm,

@@ -75,7 +75,7 @@ export class File extends Entry {
 
 export class Directory extends Entry {
   static async pickDirectoryAsync() {
-    if (!device.picksFolder) throw new Error("The file picker was cancelled by the user");
+    if (!(await device.picksFolder)) throw new Error("The file picker was cancelled by the user");
     return new Directory(onDevice("Folder"));
   }
   list() {

@@ -6,6 +6,7 @@ import { decodeUtf8, encodeUtf8 } from "../text.js";
 
 const CHUNK_BYTES = 64 * 1024;
 const MAX_DEPTH = 32;
+const RUN_OF_OPENINGS = /[[{](?:\s*(?:"[^"]*"\s*:\s*)?[[{]){32}/;
 
 export const NOT_AN_EXPORT = "This file is not a Tracker export";
 const TOO_DEEP = `${NOT_AN_EXPORT}: its contents are nested too deeply.`;
@@ -26,8 +27,8 @@ export async function decodeText(bytes, pace) {
 
 export async function parseJson(text, pace) {
   if (!/\S/.test(text)) throw new UserError("This file is empty.");
-  // The slow parser sees the start first, so that junk is refused before the whole file is parsed.
-  await explainSyntax(text.slice(0, 1024), pace);
+  // JSON.parse would spend gigabytes on endless brackets. The slow parser knows if they are text.
+  if (RUN_OF_OPENINGS.test(text)) await explainSyntax(text, pace);
   try {
     return JSON.parse(text);
   } catch {

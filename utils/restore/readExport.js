@@ -8,10 +8,16 @@ import { checkLinks, refuseRecord } from "./links.js";
 import { countKey, decodeText, NOT_AN_EXPORT, parseJson, walkKeys } from "./parseJson.js";
 
 const FILE_KEYS = ["format", "exportedAt", ...RECORD_KINDS];
-const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d)?)(?:\.\d+)?(?:Z|([+-]\d\d):?(\d\d))$/;
 const RECORDS_PER_STEP = 500;
 
 const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
+
+// Engines agree only on the strict spelling, so other tools' spellings are rewritten to it.
+function parseIsoTime(value) {
+  const [, date, time, hours, minutes] = (typeof value === "string" && ISO_TIME.exec(value)) || [];
+  return date ? Date.parse(`${date}T${time}${hours ? `${hours}:${minutes}` : "Z"}`) : NaN;
+}
 
 function requireRestorableSize(size) {
   if (size > MAX_RESTORE_BYTES) {
@@ -61,7 +67,7 @@ export async function readExport(file, { signal, onProgress = () => {} } = {}) {
   return {
     records: mapKinds((kind) => contents[kind]),
     counts: mapKinds((kind) => contents[kind].length),
-    exportedAt: Date.parse(contents.exportedAt),
+    exportedAt: parseIsoTime(contents.exportedAt),
     skippedFields: [...skippedFields],
   };
 }
@@ -81,11 +87,7 @@ function checkOutline(contents) {
     if (contents[kind] === undefined) throw new UserError(`The list "${kind}" is missing.`);
     if (!Array.isArray(contents[kind])) throw new UserError(`"${kind}" must be a list.`);
   }
-  if (
-    typeof exportedAt !== "string" ||
-    !ISO_TIME.test(exportedAt) ||
-    !(Date.parse(exportedAt) >= 0)
-  ) {
+  if (!(parseIsoTime(exportedAt) >= 0)) {
     throw new UserError('"exportedAt" must be a time like 2027-01-06T14:30:05.000Z.');
   }
 }

@@ -1,0 +1,79 @@
+import * as app from "../../test/phone/app";
+import { aBehaviour, aGoal, anEvent } from "../../test/records";
+
+const { NOW, daysAgo } = app;
+const behaviours = [aBehaviour({ createdAt: daysAgo(20) })];
+
+describe("goals", () => {
+  async function openGoals(records) {
+    await app.launchWith({ behaviours, ...records });
+    await app.press("History and goal");
+    await app.press("Goals");
+  }
+
+  test("a goal that would shorten the streak says so and offers an earlier start", async () => {
+    await openGoals({});
+    await app.press("Set a goal");
+    await app.press("Start goal");
+    app.expectText(/from 20 days to 0/);
+    await app.press(/^Start from/);
+    app.expectText("20 days without a setback");
+  });
+
+  test("bad numbers get a message beside the field, and weeks show under or over", async () => {
+    await openGoals({ events: [anEvent("slip", daysAgo(9)), anEvent("setback", daysAgo(9))] });
+    await app.press("Set a goal");
+    await app.choose("Reduce");
+    await app.type("Times a week now", "2");
+    await app.type("Times a week to aim for", "2");
+    await app.type("Weeks to get there", "2");
+    await app.pickTime("Start date", daysAgo(-1));
+    await app.press("Start goal");
+    app.expectText(/in the future/);
+    await app.pickTime("Start date", daysAgo(10));
+    await app.press("Start goal");
+    app.expectText("The target must be lower than the starting number.");
+    await app.type("Times a week to aim for", "0");
+    await app.press("Start goal");
+    app.expectText("2 of 1 · Over");
+    app.expectText("0 of 0 · Under");
+  });
+
+  test("a missed goal is worded kindly, and can be restarted and ended", async () => {
+    await openGoals({
+      events: [anEvent("setback", daysAgo(1))],
+      goals: [aGoal("quit", daysAgo(5))],
+    });
+    app.expectText("Not this time");
+    await app.press("Restart or change");
+    await app.press("Start goal");
+    app.expectText("Started today");
+    await app.press("End goal");
+    await app.press("End it");
+    app.expectText("No goal at the moment");
+    expect(app.screen.getAllByText("Quit")).toHaveLength(2);
+  });
+});
+
+test("Insights follows the behaviour, the range and the week start", async () => {
+  const other = aBehaviour({ id: "b2", name: "Snacks", createdAt: NOW });
+  const events = [anEvent("slip", daysAgo(8), { triggers: ["Stress"] })];
+  await app.launchWith({ behaviours: [...behaviours, other], events });
+  const firstRow = () =>
+    app.screen.getAllByRole("img", { name: /no urges$/ })[0].props["aria-label"];
+  await app.openTab("Insights");
+  expect(app.control("img", "Stress: 1 event")).toBeOnTheScreen();
+  expect(firstRow()).toBe("Monday: no urges");
+  app.expectText(/: 20 days, 1 slip$/);
+  await app.openTab("Home");
+  await app.press("Settings");
+  await app.choose("Sunday");
+  await app.press("Back");
+  await app.openTab("Insights");
+  expect(firstRow()).toBe("Sunday: no urges");
+  await app.choose("Snacks");
+  app.expectText("Log a few urges to see patterns");
+  await app.choose("Scrolling");
+  await app.choose("7 days");
+  app.expectText("Log a few urges to see patterns");
+});

@@ -1,7 +1,16 @@
-import { Platform, StyleSheet, useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance, Platform, StyleSheet } from "react-native";
 import { PALETTES, TYPE } from "../constants/theme";
 
-export const useScheme = () => (useColorScheme() === "light" ? "light" : "dark");
+const currentScheme = () => (Appearance.getColorScheme() === "light" ? "light" : "dark");
+
+function onSchemeChange(listener) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+// In a browser useColorScheme subscribes anew on each render, and so can miss a change.
+export const useScheme = () => useSyncExternalStore(onSchemeChange, currentScheme);
 
 export const usePalette = () => PALETTES[useScheme()];
 

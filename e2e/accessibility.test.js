@@ -51,3 +51,15 @@ for (const [colorScheme, width, textSize] of [
     assert.deepEqual(faults, []);
   });
 }
+
+test("every part of the screen follows a change of colour scheme", async (open) => {
+  const app = await open();
+  await app.press("Skip");
+  await app.addBehaviour("Scrolling");
+  await app.page.emulateMedia({ colorScheme: "light" });
+  await app.page.waitForFunction(() =>
+    [...document.querySelectorAll("main, nav")].every(
+      (part) => getComputedStyle(part).backgroundColor === "rgb(243, 243, 242)",
+    ),
+  );
+});

@@ -1,4 +1,8 @@
-import { countText, dayText } from "./format.js";
+import { countText, dateText, dayText } from "./format.js";
+import { startOfDay } from "./time.js";
+
+// A longer run may have begun in another year.
+const YEARLESS_DAYS = 180;
 
 const hourText = (hour) => `${String(hour).padStart(2, "0")}:00`;
 
@@ -18,8 +22,7 @@ export function busiestHoursText({ rows, most }) {
 }
 
 export function runText({ startDay, endDay, days, slips, current }) {
-  const dates = current
-    ? `Since ${dayText(startDay)}`
-    : `${dayText(startDay)} to ${dayText(endDay)}`;
+  const start = days > YEARLESS_DAYS ? dateText(startOfDay(startDay)) : dayText(startDay);
+  const dates = current ? `Since ${start}` : `${start} to ${dayText(endDay)}`;
   return `${dates}: ${countText(days, "day")}${slips > 0 ? `, ${countText(slips, "slip")}` : ""}`;
 }

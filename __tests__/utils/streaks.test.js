@@ -54,4 +54,5 @@ test("history has one break a date, marks slips, and counts the current run for 
     [2, 2],
   ]);
   expect(runText(history.runs[0])).toMatch(/^Since .*12.*: 18 days, 1 slip$/);
+  expect(runText({ startDay: 0, days: 400, current: true })).toMatch(/1970: 400 days$/);
 });

@@ -105,6 +105,18 @@ test("a double click saves once, and the browser's Back keeps typed text", async
   assert.equal(await app.control("button", /^Urge/).count(), 1);
 });
 
+test("a double tap on Log does not choose the Setback that appears under it", async (open) => {
+  const app = await startOn(open, "2027-01-06T14:10+01:00");
+  await app.page.clock.pauseAt("2027-01-06T14:20+01:00");
+  await app.press("Log Scrolling");
+  const { x, y } = await app.control("radio", "Setback").boundingBox();
+  await app.page.mouse.click(x + 9, y + 9);
+  assert.ok(await app.control("radio", "Urge").isChecked());
+  await app.page.clock.runFor(300);
+  await app.choose("Setback");
+  await app.see("Save setback");
+});
+
 test("on a small screen Log stays in reach, and a long note and Save stay above a keyboard", async (open) => {
   const app = await open({ width: 320, height: 568 });
   const assertInView = async (target) => {

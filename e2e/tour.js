@@ -63,6 +63,9 @@ export async function tourEveryScreen(app, atScreen) {
   await app.openTab("Home");
   await app.press(/Late snacks\s*History and goal/);
   await stop("history", "Intensity");
+  await app.press(/^Urge/);
+  await stop("event", "Edit event");
+  await app.press("Back");
   await app.press(/^Goals/);
   await stop("goals", "Slips and setbacks by week");
   await app.press("Restart or change");

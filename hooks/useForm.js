@@ -35,20 +35,20 @@ export default function useForm({ name, subjectId = null, initial, source: { dra
   const finished = useRef(false);
   const changed = JSON.stringify(values) !== JSON.stringify(saved);
 
-  const keepIfChanged = useEffectEvent(() => {
-    if (!changed || finished.current) return;
-    hasDraft.current = true;
-    // Nobody is looking, so there is nowhere to show a failure.
-    keepDraft(db, { id: draftId, form: name, subjectId, contents: values }).catch(() => {});
-  });
-  // Also on unmounting, since a link or a browser's Back button closes a form without asking.
-  useEffect(() => stopAll([onLeave(() => keepIfChanged()), () => keepIfChanged()]), []);
-
   async function forgetDraft() {
     // A draft that stays is only offered again, and saving it twice saves one record.
     if (hasDraft.current) await dropDraft(db, draftId).catch(() => {});
     hasDraft.current = false;
   }
+
+  const updateDraft = useEffectEvent(() => {
+    if (!changed || finished.current) return void forgetDraft();
+    hasDraft.current = true;
+    // Nobody is looking, so there is nowhere to show a failure.
+    keepDraft(db, { id: draftId, form: name, subjectId, contents: values }).catch(() => {});
+  });
+  // Also on unmounting, since a link or a browser's Back button closes a form without asking.
+  useEffect(() => stopAll([onLeave(() => updateDraft()), () => updateDraft()]), []);
 
   usePreventRemove(changed, ({ data }) =>
     finished.current ? navigation.dispatch(data.action) : setLeaving(data.action),

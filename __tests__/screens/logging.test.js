@@ -84,6 +84,15 @@ describe("logging", () => {
     expect(app.control("button", "Urge")).toHaveTextContent(row);
   });
 
+  test("text that was taken back is not offered again", async () => {
+    await app.type("Note (optional)", "half");
+    await app.goAway(1000);
+    await app.type("Note (optional)", "");
+    await app.press("Back");
+    expect(app.streaks()).toEqual([20]);
+    app.expectNowhere(/partway through/);
+  });
+
   test("a half-written entry survives the system closing the app", async () => {
     await app.type("Note (optional)", "half");
     await app.setAppState("background");

@@ -4,6 +4,7 @@ import { useLock } from "../../context/Lock";
 import { themed } from "../../context/theme";
 import { RevealContext } from "../../hooks/useReveal";
 import Button from "./Button";
+import DoubleTapShield from "./DoubleTapShield";
 import ThemedText from "./ThemedText";
 
 /** A question over the page, with its answers as children. Mount it to show it. */
@@ -29,6 +30,7 @@ export default function Dialog({ title, message, cancelLabel = "Cancel", onCance
             {/* Its fields are not part of the page's scrolling content. */}
             <RevealContext value={null}>{children}</RevealContext>
             <Button kind="quiet" label={cancelLabel} onPress={onCancel} />
+            <DoubleTapShield />
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -2,6 +2,7 @@ import { goBack } from "../../hooks/navigation";
 import Announcement from "./Announcement";
 import Button from "./Button";
 import Dialog from "./Dialog";
+import DoubleTapShield from "./DoubleTapShield";
 import Page from "./Page";
 
 /** A page for a form from useForm. It shows a failed save, and asks before changes are lost. */
@@ -15,6 +16,7 @@ export default function FormPage({ form, buttons, children, ...heading }) {
   return (
     <Page onBack={goBack} footer={footer} {...heading}>
       {children}
+      <DoubleTapShield />
       {form.leaving && (
         <Dialog
           title="Leave without saving?"

@@ -6,7 +6,7 @@ import { onLeave, stopAll } from "../services/appState";
 import { confirmByTouch } from "../services/haptics";
 import { dropDraft, keepDraft, readDraftContents } from "../storage/drafts";
 import { newId } from "../utils/ids";
-import useAction from "./useAction";
+import useFields from "./useFields";
 import useQuery from "./useQuery";
 
 /** Loads what a form starts from: `load`'s answer, and the `draft` if one is being continued. */
@@ -26,10 +26,11 @@ export function useFormSource(load, id, draftId) {
 export default function useForm({ name, subjectId = null, initial, source: { draft, now } }) {
   const db = useDatabase();
   const navigation = useNavigation();
-  const action = useAction();
+
   const [draftId] = useState(() => draft?.id ?? newId(now));
   const [saved, setSaved] = useState(initial);
-  const [values, setValues] = useState(draft?.contents ?? saved);
+  const fields = useFields(draft?.contents ?? saved);
+  const { values } = fields;
   const [leaving, setLeaving] = useState(null);
   const hasDraft = useRef(Boolean(draft));
   const finished = useRef(false);
@@ -54,15 +55,10 @@ export default function useForm({ name, subjectId = null, initial, source: { dra
     finished.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
 
-  function set(changes) {
-    setValues((old) => ({ ...old, ...changes }));
-    Object.keys(changes).forEach(action.clearError);
-  }
-
   /** Runs `save`, and then `next` with its result. Without `stay`, `next` leaves the form. */
   function submit(save, next, { stay = false } = {}) {
     if (finished.current) return;
-    return action.run(async () => {
+    return fields.run(async () => {
       const result = await save();
       finished.current = !stay;
       setSaved(values);
@@ -73,22 +69,15 @@ export default function useForm({ name, subjectId = null, initial, source: { dra
   }
 
   return {
-    ...action,
-    values,
+    ...fields,
     changed,
-    set,
     submit,
     /** Changes where the form starts from, unless the user has already begun. */
     restartWith(changes) {
       if (changed) return;
       setSaved({ ...saved, ...changes });
-      set(changes);
+      fields.set(changes);
     },
-    bind: (key) => ({
-      value: values[key],
-      error: action.errors[key],
-      onChange: (value) => set({ [key]: value }),
-    }),
     leaving: leaving !== null,
     stay: () => setLeaving(null),
     discard() {

@@ -1,29 +1,20 @@
-import { useState } from "react";
 import { randomHex } from "../services/random";
 import { lockSettings } from "../storage/lock";
 import { InputError } from "../utils/errors";
 import { pinProblem } from "../utils/lock";
-import useAction from "./useAction";
+import useFields from "./useFields";
 
 const SALT_BYTES = 16;
 
 /** Asks for a new PIN twice, then calls `store` with the settings that turn it on. */
 export default function useNewPin(store) {
-  const action = useAction();
-  const [values, setValues] = useState({ pin: "", again: "" });
+  const fields = useFields({ pin: "", again: "" });
+  const { values } = fields;
 
   return {
-    ...action,
-    bind: (key) => ({
-      value: values[key],
-      error: action.errors[key],
-      onChange(value) {
-        setValues((old) => ({ ...old, [key]: value }));
-        action.clearError(key);
-      },
-    }),
+    ...fields,
     submit: () =>
-      action.run(async () => {
+      fields.run(async () => {
         const problem = pinProblem(values.pin);
         if (problem) throw new InputError({ pin: problem });
         if (values.again !== values.pin) throw new InputError({ again: "The two PINs differ." });

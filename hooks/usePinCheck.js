@@ -2,17 +2,16 @@ import { useEffect, useState } from "react";
 import { useSession } from "../context/Session";
 import { correctWait, requirePin } from "../storage/lock";
 import { waitLeft } from "../utils/lock";
-import useAction from "./useAction";
+import useFields from "./useFields";
 
 const TICK_MS = 250;
 
 /** Asks for the current PIN. Wrong tries count the same wherever it is asked for. */
 export default function usePinCheck(onRight) {
   const { db, settings } = useSession();
-  const action = useAction("The PIN could not be checked. Please try again.");
-  const [pin, setPin] = useState("");
+  const fields = useFields({ pin: "" }, "The PIN could not be checked. Please try again.");
   const [now, setNow] = useState(Date.now);
-  const wait = action.busy ? 0 : waitLeft(settings, now);
+  const wait = fields.busy ? 0 : waitLeft(settings, now);
   const waiting = wait > 0;
 
   useEffect(() => {
@@ -27,21 +26,17 @@ export default function usePinCheck(onRight) {
   }, [db, settings]);
 
   return {
-    ...action,
-    pin,
+    ...fields,
     wait,
     waiting,
-    setPin(text) {
-      setPin(text);
-      action.clearError("pin");
-    },
+
     submit: () =>
-      action.run(async () => {
+      fields.run(async () => {
         setNow(Date.now());
         try {
-          await requirePin(db, pin, Date.now());
+          await requirePin(db, fields.values.pin, Date.now());
         } finally {
-          setPin("");
+          fields.set({ pin: "" });
         }
         await onRight();
       }),

@@ -17,13 +17,11 @@ export default function DomainEditor({ record, onClose }) {
         inputMode="url"
         label="Domain"
         hint="Like example.com. Its subdomains are blocked too."
-        value={editor.domain}
-        error={editor.errors.domain}
-        onChange={editor.setDomain}
+        {...editor.bind("domain")}
         onSubmitEditing={editor.save}
       />
       {offeredHost && (
-        <Button label={`Use ${offeredHost}`} onPress={() => editor.setDomain(offeredHost)} />
+        <Button label={`Use ${offeredHost}`} onPress={() => editor.set({ domain: offeredHost })} />
       )}
       <Announcement message={editor.failure} />
       <Button kind="primary" label="Save" busy={editor.busy} onPress={editor.save} />

@@ -22,9 +22,7 @@ export default function PinCheckPage({ check, label, submitLabel, children, ...h
         autoFocus
         label={label}
         readOnly={check.waiting}
-        value={check.pin}
-        error={check.errors.pin}
-        onChange={check.setPin}
+        {...check.bind("pin")}
         onSubmitEditing={check.submit}
       />
       {check.waiting && (

@@ -6,11 +6,11 @@ import { useSession } from "./Session";
 
 const LockContext = createContext(null);
 
-/** `locked` means that the lock screen is due; `covered`, that the app is away with a lock on. */
+/** `covered` means that the app is away with a lock on. */
 export const useLock = () => useContext(LockContext);
 
 export default function LockProvider({ children }) {
-  const { settings, locked, setLocked } = useSession();
+  const { settings, setLocked } = useSession();
   const lockEnabled = Boolean(settings?.lockEnabled);
   const [covered, setCovered] = useState(false);
 
@@ -30,6 +30,6 @@ export default function LockProvider({ children }) {
     ]);
   }, [lockEnabled, setLocked]);
 
-  const lock = { locked, covered: covered && lockEnabled, unlock: () => setLocked(false) };
+  const lock = { covered: covered && lockEnabled, unlock: () => setLocked(false) };
   return <LockContext value={lock}>{children}</LockContext>;
 }

@@ -31,10 +31,9 @@ export default function SessionProvider({ children }) {
 
   useEffect(() => {
     launch().then(setState);
-    // Both are tried again at the next return.
-    const catchUp = () => Promise.allSettled([followTimeZone(), removeStaleExports()]);
-    catchUp();
-    return onResume(catchUp);
+    // What fails here is tried again at the next return.
+    followTimeZone().catch(() => {});
+    return onResume(() => Promise.allSettled([followTimeZone(), removeStaleExports()]));
   }, []);
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import {
   countBehaviourRecords,
   deleteBehaviour,
   listBehaviours,
+  readBehaviour,
   saveBehaviour,
 } from "../storage/behaviours";
 import { newId } from "../utils/ids";
@@ -14,11 +15,11 @@ import useForm from "./useForm";
 
 /** Without an `id` the form makes a new behaviour. */
 export async function loadBehaviourForm(db, id, now) {
-  const all = await listBehaviours(db);
   if (id) {
-    const behaviour = all.find((other) => other.id === id);
-    return behaviour ? { behaviour, counts: await countBehaviourRecords(db, id) } : null;
+    const behaviour = await readBehaviour(db, id);
+    return behaviour && { behaviour, counts: await countBehaviourRecords(db, id) };
   }
+  const all = await listBehaviours(db);
   const colour = BEHAVIOUR_COLOURS[all.length % BEHAVIOUR_COLOURS.length].value;
   const blank = { name: "", icon: null, archived: false, customTriggers: [] };
   return { isNew: true, behaviour: { id: newId(now), colour, createdAt: now, ...blank } };

@@ -4,7 +4,7 @@ import { startGoal } from "../storage/goals";
 import { readStanding } from "../storage/overview";
 import { goalStartFor } from "../utils/goals";
 import { newId } from "../utils/ids";
-import { requirePastTime, typedWholeNumber, validRecord } from "../utils/input";
+import { typedWholeNumber, validNewGoal } from "../utils/input";
 import { GOAL_PARAMETERS } from "../utils/records";
 import { streakDays, streakStart } from "../utils/streaks";
 import { goBack } from "./navigation";
@@ -30,12 +30,12 @@ function initialValues({ behaviour: { goal }, now }) {
 
 function goalFrom(values, behaviourId, now) {
   const startAt = goalStartFor(values.startAt, now);
-  requirePastTime("startAt", startAt, now);
-  const goal = { id: values.id, behaviourId, type: values.type, startAt, state: "active" };
+
+  const goal = { id: values.id, behaviourId, type: values.type, startAt };
   for (const key of Object.values(GOAL_PARAMETERS).flat()) {
     goal[key] = GOAL_PARAMETERS[goal.type].includes(key) ? typedWholeNumber(values[key]) : null;
   }
-  return validRecord("goals", goal);
+  return validNewGoal(goal, now);
 }
 
 export default function useGoalForm(source) {

@@ -1,8 +1,8 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { THOUGHT_STEPS } from "../constants/distortions";
 import { useDatabase } from "../context/Session";
 import { deleteThought, readThought, updateThought } from "../storage/thoughts";
-import { detectDistortions, findDistortionMatches } from "../utils/distortions";
+import { codesOf, findDistortionMatches } from "../utils/distortions";
 import { isBlank } from "../utils/text";
 import { flagsOf, toggledFlag } from "../utils/thoughts";
 import { goBack } from "./navigation";
@@ -25,7 +25,7 @@ export default function useThoughtCheck(source) {
   const form = useForm({ name: "thought", subjectId: id, initial: editable, source });
   const { values } = form;
   const [step, setStep] = useState(() => openingStep(values));
-  const matches = useMemo(() => findDistortionMatches(values.text), [values.text]);
+  const [matches, setMatches] = useState(() => findDistortionMatches(values.text));
   const store = () => form.changed && updateThought(db, id, values, Date.now());
 
   return {
@@ -33,7 +33,11 @@ export default function useThoughtCheck(source) {
     step,
     matches,
     flags: flagsOf(values),
-    setText: (text) => form.set({ text, detected: detectDistortions(text) }),
+    setText(text) {
+      const found = findDistortionMatches(text);
+      setMatches(found);
+      form.set({ text, detected: codesOf(found) });
+    },
     toggleFlag: (code) => form.set(toggledFlag(values, code)),
     // Moving between steps saves, so a problem always shows beside the field that has it.
     goToStep: (next) => form.submit(store, () => setStep(next), { stay: true }),

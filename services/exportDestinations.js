@@ -4,7 +4,7 @@ import { Directory, File } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { MEGABYTE } from "../constants/limits";
-import { Cancelled, isOutOfSpace, UserError } from "../utils/errors";
+import { isOutOfSpace, needsNoExplaining, UserError } from "../utils/errors";
 import { EXPORT_MIME_TYPE } from "../utils/exportFormat";
 import { createPacer } from "../utils/pacing";
 import { removeIfPresent } from "./fileSystem";
@@ -56,7 +56,7 @@ export const KEEP = {
       }
     } catch (error) {
       if (copy) removeIfPresent(copy);
-      if (error instanceof UserError || error instanceof Cancelled) throw error;
+      if (needsNoExplaining(error)) throw error;
       throw new UserError(isOutOfSpace(error) ? FOLDER_FULL : FOLDER_REFUSED);
     }
     file.remove();

@@ -1,5 +1,5 @@
 import { writeExport } from "../storage/exportWriter";
-import { Cancelled, isOutOfSpace, UserError } from "../utils/errors";
+import { Cancelled, isOutOfSpace, needsNoExplaining, UserError } from "../utils/errors";
 import { exportFileName } from "../utils/exportFormat";
 import { createQueue } from "../utils/pacing";
 import { MINUTE } from "../utils/time";
@@ -22,7 +22,7 @@ export async function exportTo(db, destination, { signal, onProgress }) {
       await removeExportFiles();
       const now = Date.now();
       file = createExportFile(exportFileName(now));
-      const { bytes } = await writeExport(db, file, { now, signal, onProgress });
+      const bytes = await writeExport(db, file, { now, signal, onProgress });
       file.close();
       if (signal.aborted) throw new Cancelled();
       return { bytes, message: await destination.deliver(file, { target, bytes, signal }) };
@@ -35,7 +35,7 @@ export async function exportTo(db, destination, { signal, onProgress }) {
 }
 
 function explain(error) {
-  if (error instanceof UserError || error instanceof Cancelled) return error;
+  if (needsNoExplaining(error)) return error;
   return new UserError(
     isOutOfSpace(error) || isDiskFull()
       ? "There is not enough free space for the file. Free some and try again."

@@ -35,9 +35,8 @@ export function listEvents(db, behaviourId, page) {
   return db.read((sql) => selectNewest(sql, "events", { ...filter, ...page }));
 }
 
-/** SQL for one type's events of the behaviour `behaviourId`; the literal type selects the index. */
-export const eventsOfType = (type, behaviourId = "?1") =>
-  `FROM events WHERE behaviourId = ${behaviourId} AND type = '${type}'`;
+/** SQL for one type's events of the behaviour `?1`; the literal type selects the index. */
+export const eventsOfType = (type) => `FROM events WHERE behaviourId = ?1 AND type = '${type}'`;
 
 /** Ascending times of one type's events; `to` is exclusive. */
 export function selectEventTimes(sql, behaviourId, type, { from, to }) {

@@ -18,7 +18,7 @@ const CHECK_CHUNK_BYTES = 128 * 1024;
 const WRITING_SHARE = 0.9;
 
 /**
- * Writes everything to `file`, reads it back, and returns `{ counts, bytes }` if it is whole.
+ * Writes everything to `file`, reads it back, and returns its size in bytes if it is whole.
  * `file` has `append(bytes)`, `finish()`, which gives its stored size, and `read(offset, length)`.
  */
 export async function writeExport(db, file, { now, signal, onProgress = () => {} }) {
@@ -31,7 +31,7 @@ export async function writeExport(db, file, { now, signal, onProgress = () => {}
   if (!(await readsBackWhole(file, written, step))) {
     throw new UserError("The file did not read back as it was written, so it was removed.");
   }
-  return { counts: written.counts, bytes: written.bytes };
+  return written.bytes;
 }
 
 async function writeRecords(sql, file, now, step) {
@@ -60,7 +60,7 @@ async function writeRecords(sql, file, now, step) {
     await append(COLLECTION_CLOSING);
   }
   await append(FILE_CLOSING);
-  return { counts, bytes, sections };
+  return { bytes, sections };
 }
 
 // The counts are the database's own, so a record that the pages missed fails this check too.

@@ -6,7 +6,7 @@ import {
   reduceWeek,
   resetProgress,
 } from "../utils/goals.js";
-import { requirePastTime, validRecord } from "../utils/input.js";
+import { validNewGoal } from "../utils/input.js";
 import { NOMINAL_DAY } from "../utils/time.js";
 import { eventsOfType } from "./events.js";
 import { putRecords, selectJson, selectRecords, selectValue } from "./rows.js";
@@ -16,8 +16,7 @@ const END_CURRENT_GOAL = "UPDATE goals SET ended = 1 WHERE behaviourId = ? AND e
 
 /** Starts a goal in place of the behaviour's current one. */
 export async function startGoal(db, input, now) {
-  requirePastTime("startAt", input.startAt, now);
-  const goal = validRecord("goals", { ...input, state: "active" });
+  const goal = validNewGoal(input, now);
   await db.write(async (sql) => {
     await sql.runAsync(END_CURRENT_GOAL, [goal.behaviourId]);
     await putRecords(sql, "goals", [goal]);
@@ -31,10 +30,15 @@ export function endGoal(db, behaviourId) {
 export const selectLastSetbackAt = (sql, behaviourId) =>
   selectValue(sql, `SELECT max(occurredAt) ${SETBACKS}`, [behaviourId]);
 
-/** The behaviour's current goal with its state and `progress` as of `now`, or null. */
-export async function selectCurrentGoal(sql, behaviourId, now) {
+export async function selectCurrentGoal(sql, behaviourId) {
   const clauses = "WHERE behaviourId = ? AND ended = 0";
-  const [goal] = await selectRecords(sql, "goals", clauses, [behaviourId]);
+  const [goal = null] = await selectRecords(sql, "goals", clauses, [behaviourId]);
+  return goal;
+}
+
+/** The behaviour's current goal with its state and `progress` as of `now`, or null. */
+export async function selectGoalWithProgress(sql, behaviourId, now) {
+  const goal = await selectCurrentGoal(sql, behaviourId);
   if (!goal) return null;
   const { state, ...progress } = await selectProgress(sql, goal, now);
   return { ...goal, state, progress };

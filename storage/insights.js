@@ -42,7 +42,7 @@ export function readInsights(db, behaviour, { days, weekStart, now }) {
 }
 
 async function selectStreakHistory(sql, { id, createdAt }, range, now) {
-  const goal = await selectCurrentGoal(sql, id, now);
+  const goal = await selectCurrentGoal(sql, id);
   const setbackTimes = await selectEventTimes(sql, id, "setback", ALL_TIME);
   const runs = streakRuns({ createdAt, goalStartAt: goal?.startAt, setbackTimes }, now);
   const [oldest] = runsInRange(runs, range.firstDay);

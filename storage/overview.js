@@ -2,13 +2,13 @@
 import { latestWeekNumber } from "../utils/goals.js";
 import { streakDays } from "../utils/streaks.js";
 import { selectBehaviours } from "./behaviours.js";
-import { selectCurrentGoal, selectLastSetbackAt, selectWeeks } from "./goals.js";
+import { selectGoalWithProgress, selectLastSetbackAt, selectWeeks } from "./goals.js";
 import { selectRecord, selectRecords } from "./rows.js";
 
 async function withStanding(sql, behaviour, now) {
   const [lastSetbackAt, goal] = await Promise.all([
     selectLastSetbackAt(sql, behaviour.id),
-    selectCurrentGoal(sql, behaviour.id, now),
+    selectGoalWithProgress(sql, behaviour.id, now),
   ]);
   const facts = { createdAt: behaviour.createdAt, lastSetbackAt, goalStartAt: goal?.startAt };
   return { ...behaviour, lastSetbackAt, goal, streak: streakDays(facts, now) };

@@ -1,3 +1,5 @@
+import { localDate } from "../utils/time.js";
+
 const freshState = () => ({
   enabled: false,
   revoked: false,
@@ -6,13 +8,6 @@ const freshState = () => ({
 });
 
 const DEFAULT_SCRIPT = { consent: true, supported: true, privateDns: false };
-
-function localDate() {
-  const now = new Date();
-  return [now.getFullYear(), now.getMonth() + 1, now.getDate()]
-    .map((part) => String(part).padStart(2, "0"))
-    .join("-");
-}
 
 function isListed(name, domains) {
   const dotted = `.${name.toLowerCase().replace(/\.$/, "")}`;
@@ -40,7 +35,7 @@ export function createBlockerStandIn() {
 
     lookUp(name) {
       if (script.privateDns || !isListed(name, state.domains)) return "NOERROR";
-      const date = localDate();
+      const date = localDate(Date.now());
       const count = (state.counts[date] ?? 0) + 1;
       state.counts[date] = count;
       emit("blocked", { date, count });

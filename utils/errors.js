@@ -11,6 +11,9 @@ export class InputError extends UserError {
 
 export class Cancelled extends Error {}
 
+export const needsNoExplaining = (error) =>
+  error instanceof UserError || error instanceof Cancelled;
+
 export function messageFor(error, fallback) {
   return error instanceof UserError ? error.message : fallback;
 }

@@ -37,6 +37,11 @@ export function requirePastTime(key, time, now) {
   }
 }
 
+export function validNewGoal(input, now) {
+  requirePastTime("startAt", input.startAt, now);
+  return validRecord("goals", { ...input, state: "active" });
+}
+
 export function withTypedTrigger(customTriggers, typed) {
   const name = tidyTrigger(typed);
   const problem = triggerName.problem(name);

@@ -7,8 +7,8 @@ import { themed } from "../../context/theme";
 /** Every screen with data is in the group "(open)", which does not exist while the app is locked. */
 export default function Gate() {
   const styles = useStyles();
-  const { stage } = useSession();
-  const { locked, covered } = useLock();
+  const { stage, locked } = useSession();
+  const { covered } = useLock();
   return (
     <>
       <Stack screenOptions={{ animation: "none", contentStyle: styles.page, headerShown: false }}>

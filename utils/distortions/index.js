@@ -45,8 +45,13 @@ export function findDistortionMatches(text) {
   );
 }
 
-/** The codes of the patterns that `text` might show, each once, in the app's order. */
-export function detectDistortions(text) {
-  const found = new Set(findDistortionMatches(text).map(({ code }) => code));
+/** The codes among `matches`, each once, in the app's order. */
+export function codesOf(matches) {
+  const found = new Set(matches.map(({ code }) => code));
   return DISTORTION_CODES.filter((code) => found.has(code));
+}
+
+/** The codes of the patterns that `text` might show. */
+export function detectDistortions(text) {
+  return codesOf(findDistortionMatches(text));
 }
